@@ -1,0 +1,62 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+
+import type { Carrier } from '../api/types';
+import { NATIONS } from '../domain/nations';
+import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { RegistrationLine } from './RegistrationLine';
+import { RowContainer } from './RowContainer';
+import { ToneChipList, type ToneChipProps } from './ToneChip';
+
+interface CarrierRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  carrier: Carrier;
+  chips: readonly ToneChipProps[];
+  /** A line of small text beneath the chips. */
+  footer?: string;
+  onPress: (carrier: Carrier) => void;
+}
+
+export const CarrierRow = memo(function CarrierRow({
+  carrier,
+  chips,
+  footer,
+  onPress,
+  ...accessibilityProps
+}: CarrierRowProps): ReactElement {
+  return (
+    <RowContainer onPress={() => onPress(carrier)} {...accessibilityProps}>
+      <Column gap="xxs" style={styles.text}>
+        <AppText variant="bodyStrong">{carrier.name}</AppText>
+        {carrier.tradingName !== null && (
+          <AppText variant="small" color="textSecondary">
+            Trading as {carrier.tradingName}
+          </AppText>
+        )}
+        <RegistrationLine
+          regNumber={carrier.regNumber}
+          details={[NATIONS[carrier.nation].shortName, carrier.postcode]}
+        />
+        <Column gap="xs" style={styles.status}>
+          <ToneChipList chips={chips} />
+          {footer !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {footer}
+            </AppText>
+          )}
+        </Column>
+      </Column>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </RowContainer>
+  );
+});
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  status: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+
+export const FAILURE_CONTENT = {
+  offline: {
+    icon: 'cloud-offline-outline',
+    title: 'You’re offline',
+    message: 'Check your signal or Wi-Fi, then try again.',
+  },
+  timeout: {
+    icon: 'time-outline',
+    title: 'That took too long',
+    message: 'Your signal may be weak. Move if you can, then try again.',
+  },
+  server: {
+    icon: 'warning-outline',
+    title: 'Kerbcheck isn’t answering',
+    message: 'The problem is on our side. Try again in a moment.',
+  },
+} satisfies Record<string, { icon: IconName; title: string; message: string }>;
+
+interface RequestFailureProps {
+  kind: keyof typeof FAILURE_CONTENT;
+  onRetry: () => void;
+  /** Keep this component mounted during a retry, since it remembers that one was made. */
+  isRetrying: boolean;
+  /** Another way to get the job done, shown once a retry has failed too. */
+  alternative?: ReactNode;
+}
+
+export function RequestFailure({
+  kind,
+  onRetry,
+  isRetrying,
+  alternative,
+}: RequestFailureProps): ReactElement {
+  const [hasRetried, setHasRetried] = useState(false);
+
+  function handleRetry(): void {
+    setHasRetried(true);
+    onRetry();
+  }
+
+  return (
+    <EmptyState tone="neutral" {...FAILURE_CONTENT[kind]}>
+      <Button label="Retry" icon="refresh" isLoading={isRetrying} onPress={handleRetry} />
+      {hasRetried && !isRetrying && alternative}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+
+import type { Assessment } from '../domain/assessment';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { TONE_STYLES } from '../theme/tones';
+import { createThemedStyles, useColors } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+type Signal = Assessment['signals'][number];
+
+const SIGNAL_ICONS: Record<Signal['kind'], IconName> = {
+  registration: 'ribbon-outline',
+  tier: 'layers-outline',
+  activity: 'swap-horizontal-outline',
+  enforcement: 'hammer-outline',
+  company: 'business-outline',
+};
+
+interface SignalCardProps {
+  signal: Signal;
+  /** Shows a spinner in place of the tone's icon. */
+  isLoading?: boolean;
+  action?: { icon: IconName; hint: string; onPress: () => void };
+}
+
+export function SignalCard({ signal, isLoading = false, action }: SignalCardProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { color, icon } = TONE_STYLES[signal.tone];
+
+  const content = (
+    <>
+      <IconTile icon={SIGNAL_ICONS[signal.kind]} tone={signal.tone} />
+      <View style={styles.text}>
+        <AppText variant="caption" color="textSecondary">
+          {signal.label}
+        </AppText>
+        <AppText variant="bodyStrong">{signal.title}</AppText>
+        {signal.detail !== null && (
+          <AppText variant="small" color="textSecondary">
+            {signal.detail}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.indicators}>
+        {action && <Icon name={action.icon} size={18} color="textSecondary" />}
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.neutral} />
+        ) : (
+          <Icon name={icon} color={color} />
+        )}
+      </View>
+    </>
+  );
+
+  if (!action) {
+    return (
+      <View accessible style={styles.card}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={action.hint}
+      onPress={action.onPress}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.neutralTint },
+  text: { flex: 1 },
+  indicators: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.xxs },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../domain/tone';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { TONE_STYLES } from '../theme/tones';
+import { useColors } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export interface ToneChipProps {
+  tone: Tone;
+  label: string;
+}
+
+export function ToneChip({ tone, label }: ToneChipProps): ReactElement {
+  const colors = useColors();
+  const { color, tint, icon } = TONE_STYLES[tone];
+
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[tint] }]}>
+      <Icon name={icon} size={14} color={color} />
+      <AppText variant="captionStrong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function ToneChipList({ chips }: { chips: readonly ToneChipProps[] }): ReactElement {
+  return (
+    <View style={styles.list}>
+      {chips.map(({ tone, label }) => (
+        <ToneChip key={label} tone={tone} label={label} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.chip,
+  },
+  label: { flexShrink: 1 },
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+});

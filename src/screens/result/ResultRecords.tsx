@@ -1,0 +1,5 @@
+import type { CheckProps } from './CheckProps';
+
+export function ResultRecords(_props: CheckProps): null {
+  return null;
+}

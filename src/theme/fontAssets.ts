@@ -1,0 +1,17 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { FONT_FAMILIES } from './typography';
+
+export const FONT_ASSETS = {
+  ...Ionicons.font,
+  [FONT_FAMILIES.regular]: PlusJakartaSans_400Regular,
+  [FONT_FAMILIES.medium]: PlusJakartaSans_500Medium,
+  [FONT_FAMILIES.semiBold]: PlusJakartaSans_600SemiBold,
+  [FONT_FAMILIES.bold]: PlusJakartaSans_700Bold,
+  [FONT_FAMILIES.mono]: IBMPlexMono_500Medium,
+};
