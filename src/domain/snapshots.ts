@@ -1,0 +1,28 @@
+import type { CheckSnapshot } from '../api/types';
+import { getSnapshotCompany, isFetchedLater } from './companies';
+
+/** `live` comes from GET /carriers/:id; `stored` from POST /snapshots, which makes no lookup. */
+export type SnapshotOrigin = 'live' | 'stored';
+
+/** The snapshot to keep when `incoming` arrives. It never loses what is known about the company. */
+export function mergeSnapshots(
+  previous: CheckSnapshot | null,
+  incoming: CheckSnapshot,
+  origin: SnapshotOrigin,
+): CheckSnapshot {
+  // A company match belongs to the holder's name.
+  if (previous?.carrier.name !== incoming.carrier.name) return incoming;
+  const previousCompany = getSnapshotCompany(previous);
+  const incomingCompany = getSnapshotCompany(incoming);
+  const isUnavailable = incoming.companyLookupStatus === 'unavailable';
+  const isPreviousBetter =
+    incomingCompany === null
+      ? isUnavailable || previousCompany !== null
+      : previousCompany !== null && isFetchedLater(previousCompany, incomingCompany);
+  if (!isPreviousBetter) return incoming;
+  if (origin === 'live') {
+    return isUnavailable ? { ...incoming, lastKnownCompany: previousCompany } : incoming;
+  }
+  const { companyLookupStatus, company, lastKnownCompany } = previous;
+  return { ...incoming, companyLookupStatus, company, lastKnownCompany };
+}

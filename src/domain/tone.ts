@@ -1,0 +1,6 @@
+export type Tone = 'success' | 'warning' | 'danger' | 'neutral';
+
+export interface Chip {
+  tone: Tone;
+  label: string;
+}
