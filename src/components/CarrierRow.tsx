@@ -2,21 +2,22 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 
 import type { Carrier } from '../api/types';
-import { NATIONS } from '../domain/nations';
+import { NATION_DETAILS } from '../domain/nations';
+import type { Chip } from '../domain/tone';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { RegistrationLine } from './RegistrationLine';
 import { RowContainer } from './RowContainer';
-import { ToneChipList, type ToneChipProps } from './ToneChip';
+import { ToneChipList } from './ToneChip';
 
 interface CarrierRowProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   carrier: Carrier;
-  chips: readonly ToneChipProps[];
+  chips: readonly Chip[];
   /** A line of small text beneath the chips. */
   footer?: string;
   onPress: (carrier: Carrier) => void;
@@ -40,7 +41,7 @@ export const CarrierRow = memo(function CarrierRow({
         )}
         <RegistrationLine
           regNumber={carrier.regNumber}
-          details={[NATIONS[carrier.nation].shortName, carrier.postcode]}
+          details={[NATION_DETAILS[carrier.nation].shortName, carrier.postcode]}
         />
         <Column gap="xs" style={styles.status}>
           <ToneChipList chips={chips} />

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import type { Assessment } from '../domain/assessment';
+import type { Signal } from '../domain/assessment';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { TONE_STYLES } from '../theme/tones';
 import { createThemedStyles, useColors } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-
-type Signal = Assessment['signals'][number];
 
 const SIGNAL_ICONS: Record<Signal['kind'], IconName> = {
   registration: 'ribbon-outline',

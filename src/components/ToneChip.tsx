@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../domain/tone';
+import type { Chip } from '../domain/tone';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { TONE_STYLES } from '../theme/tones';
 import { useColors } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export interface ToneChipProps {
-  tone: Tone;
-  label: string;
-}
-
-export function ToneChip({ tone, label }: ToneChipProps): ReactElement {
+export function ToneChip({ tone, label }: Chip): ReactElement {
   const colors = useColors();
   const { color, tint, icon } = TONE_STYLES[tone];
 
@@ -27,7 +22,7 @@ export function ToneChip({ tone, label }: ToneChipProps): ReactElement {
   );
 }
 
-export function ToneChipList({ chips }: { chips: readonly ToneChipProps[] }): ReactElement {
+export function ToneChipList({ chips }: { chips: readonly Chip[] }): ReactElement {
   return (
     <View style={styles.list}>
       {chips.map(({ tone, label }) => (
