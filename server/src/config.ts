@@ -1,6 +1,9 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 
 const HOUR_MS = 3_600_000;
+const ENVIRONMENT_FILE = fileURLToPath(new URL('../.env', import.meta.url));
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' }),
@@ -50,4 +53,9 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     companyStatusMaxAgeMs: HOUR_MS,
     sourcesFile: variables.SOURCES_FILE,
   };
+}
+
+/** Adds the variables of server/.env, if it exists. A variable that is already set takes precedence. */
+export function loadEnvironmentFile(): void {
+  if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
 }
