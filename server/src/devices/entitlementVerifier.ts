@@ -6,6 +6,7 @@ export type Verification =
 
 /** Asks the app store whether a purchase token grants Pro. */
 export interface EntitlementVerifier {
+  /** Never rejects: a timeout or a store error is `unavailable`. */
   verifyPurchase(purchaseToken: string): Promise<Verification>;
 }
 
