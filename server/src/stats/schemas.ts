@@ -16,6 +16,7 @@ const dailyCountsSchema = z
     lapsedCountNations: z.array(nationSchema).describe('The nations that lapsedCount covers.'),
   })
   .meta({ id: 'DailyCounts' });
+export type DailyCounts = z.infer<typeof dailyCountsSchema>;
 
 const nationSummarySchema = z
   .object({
@@ -26,6 +27,7 @@ const nationSummarySchema = z
     renewalsDueCount: optionalCountSchema.describe('Registrations that expire within 30 days.'),
   })
   .meta({ id: 'NationSummary' });
+export type NationSummary = z.infer<typeof nationSummarySchema>;
 
 const statsOverviewSchema = z
   .object({

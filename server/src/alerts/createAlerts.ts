@@ -1,0 +1,63 @@
+import { getToday } from '../clock.ts';
+import type { Services } from '../services.ts';
+import { ALERT_RULES_SQL } from './alertRules.ts';
+import { runExclusively } from './runExclusively.ts';
+
+/** FOR KEY SHARE delays a concurrent DELETE /device, which would violate the foreign keys. */
+const CREATE_ALERTS_SQL = `
+  WITH parameters AS NOT MATERIALIZED (
+    SELECT $1::date AS today, $2::timestamptz AS now, $3::timestamptz AS min_company_fetched_at
+  ),
+  pro_devices AS (
+    SELECT install_id, lead_days FROM devices WHERE is_pro FOR KEY SHARE
+  ),
+  entries AS NOT MATERIALIZED (
+    SELECT * FROM watchlist_entries JOIN pro_devices USING (install_id)
+  ),
+  watched AS (
+    SELECT id, nation, expiry_date, to_char(expiry_date, 'YYYY-MM-DD') AS expiry_key,
+      last_seen_date, resolved_company_number, company_name, company_name_differs, company_status,
+      company_strike_off_proposed, company_fetched_at,
+      get_effective_status(nation, source_status, expiry_date, last_seen_date, today,
+        max_lead_days) AS status
+    FROM carrier_details, parameters, (SELECT max(lead_days) AS max_lead_days FROM pro_devices) AS _
+    WHERE id IN (SELECT carrier_id FROM entries)
+  ),
+  findings (carrier_id, kind, deduplication_key, facts, first_seen_at) AS (${ALERT_RULES_SQL}),
+  new_keys AS (
+    INSERT INTO alert_keys (install_id, carrier_id, kind, deduplication_key)
+    SELECT install_id, carrier_id, kind, deduplication_key
+    FROM findings
+    JOIN entries USING (carrier_id)
+    JOIN parameters ON true
+    WHERE (first_seen_at IS NULL OR first_seen_at > saved_at)
+      AND (kind <> 'expiry_soon' OR (facts ->> 'expiryDate')::date <= today + lead_days)
+    ON CONFLICT DO NOTHING
+    RETURNING *
+  )
+  INSERT INTO alerts
+    (install_id, carrier_id, carrier_name, reg_number, nation, kind, facts, created_at)
+  SELECT install_id, carrier_id, name, reg_number, nation, kind, jsonb_strip_nulls(facts), now
+  FROM new_keys
+  JOIN findings USING (carrier_id, kind, deduplication_key)
+  JOIN carriers ON carriers.id = carrier_id
+  JOIN parameters ON true`;
+
+/**
+ * Creates the alerts that have not fired yet and returns their count. Company statuses fetched
+ * before `minCompanyFetchedAt` are ignored.
+ */
+export function createAlerts(
+  { pool, clock }: Pick<Services, 'pool' | 'clock'>,
+  minCompanyFetchedAt: Date,
+): Promise<number> {
+  // The keys alone prevent duplicates, but two runs inserting them in different orders would deadlock.
+  return runExclusively(pool, 'create_alerts', async (client) => {
+    const { rowCount } = await client.query(CREATE_ALERTS_SQL, [
+      getToday(clock),
+      clock.now(),
+      minCompanyFetchedAt,
+    ]);
+    return rowCount ?? 0;
+  });
+}
