@@ -25,6 +25,12 @@ CREATE TABLE company_matches (
 );
 CREATE INDEX company_matches_company_number_index ON company_matches (company_number);
 
+-- The latest 404 from Companies House for each company number.
+CREATE TABLE missing_companies (
+  company_number text COLLATE "C" PRIMARY KEY,
+  checked_at timestamptz NOT NULL
+);
+
 -- Each carrier with its company number, from the register or a stored match, and the stored status.
 CREATE VIEW carrier_details AS
 SELECT
@@ -39,14 +45,23 @@ SELECT
   companies.confirmation_statement_overdue AS company_confirmation_statement_overdue,
   companies.strike_off_proposed AS company_strike_off_proposed,
   companies.incorporation_date AS company_incorporation_date,
-  companies.fetched_at AS company_fetched_at
+  companies.fetched_at AS company_fetched_at,
+  -- The time of the latest 404 for the number or, without a number, of the failed name match.
+  CASE
+    WHEN coalesce(carriers.company_number, company_matches.company_number) IS NULL
+      THEN company_matches.checked_at
+    ELSE missing_companies.checked_at
+  END AS company_miss_checked_at
 FROM carriers
 LEFT JOIN company_matches
   ON company_matches.carrier_id = carriers.id AND company_matches.name_key = carriers.name_key
 LEFT JOIN companies
-  ON companies.company_number = coalesce(carriers.company_number, company_matches.company_number);
+  ON companies.company_number = coalesce(carriers.company_number, company_matches.company_number)
+LEFT JOIN missing_companies
+  ON missing_companies.company_number
+    = coalesce(carriers.company_number, company_matches.company_number);
 
 -- Down Migration
 
 DROP VIEW carrier_details;
-DROP TABLE company_matches, companies;
+DROP TABLE missing_companies, company_matches, companies;

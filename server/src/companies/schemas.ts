@@ -45,7 +45,11 @@ const filingSchema = z
     category: z.string(),
   })
   .meta({ id: 'Filing' });
-export type Filing = z.infer<typeof filingSchema>;
+
+const filingPageSchema = z
+  .object({ filings: z.array(filingSchema), totalCount: countSchema, hasMore: z.boolean() })
+  .meta({ id: 'FilingPage' });
+export type FilingPage = z.infer<typeof filingPageSchema>;
 
 export const listFilingsOperation = {
   operationId: 'listFilings',
@@ -57,8 +61,6 @@ export const listFilingsOperation = {
     companyNumber: z.string().regex(/^[A-Za-z0-9]{1,8}$/, 'Expected 1 to 8 letters or digits'),
   }),
   query: z.object({ page: createPageSchema(1000) }),
-  response: z
-    .object({ filings: z.array(filingSchema), totalCount: countSchema, hasMore: z.boolean() })
-    .meta({ id: 'FilingPage' }),
+  response: filingPageSchema,
   errors: { 503: 'Companies House is unavailable' },
 } as const satisfies Operation;

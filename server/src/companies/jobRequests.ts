@@ -1,0 +1,78 @@
+import { runInTransaction } from '../database/pool.ts';
+import type { Services } from '../services.ts';
+import { matchHolderByName, updateCompanyStatus } from './companyUpdates.ts';
+import type { CompanyServices, LookupOutcome } from './companyUpdates.ts';
+import { getMatchablePostcode } from './nameMatching.ts';
+import type { Holder } from './nameMatching.ts';
+
+/** A job treats this many consecutive failures as an outage, and leaves the rest to its next run. */
+const MAX_CONSECUTIVE_FAILURE_COUNT = 10;
+
+export type JobServices = CompanyServices & Pick<Services, 'logger'>;
+
+export interface JobCutoffs {
+  /** A status from this time or earlier is stale. */
+  statusCutoff: Date;
+  /** A 404 or a failed name match from this time or earlier is retried. */
+  missCutoff: Date;
+}
+
+/**
+ * Runs `request` and then waits for the interval, under one database lock, so that the jobs of all
+ * processes together make at most one request a second. Returns null if `signal` has aborted.
+ */
+async function runRateLimited<Result>(
+  { pool, companiesHouse }: CompanyServices,
+  request: () => Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result | null> {
+  await companiesHouse.waitForAllowance(signal);
+  if (signal?.aborted) return null;
+  return runInTransaction(pool, async (client) => {
+    await client.query(`SELECT pg_advisory_xact_lock(hashtext('companies_house_job_request'))`);
+    const result = await request();
+    await companiesHouse.waitForJobInterval();
+    return result;
+  });
+}
+
+/** Updates each holder's company, asking once for each number, until an abort or an outage. */
+export async function updateHolders(
+  services: JobServices,
+  holders: Iterable<Holder> | AsyncIterable<Holder>,
+  { statusCutoff, missCutoff }: JobCutoffs,
+  signal?: AbortSignal,
+): Promise<void> {
+  const requestedNumbers = new Set<string>();
+
+  async function updateNumber(companyNumber: string): Promise<LookupOutcome | null> {
+    if (requestedNumbers.has(companyNumber)) return null;
+    requestedNumbers.add(companyNumber);
+    const request = (): Promise<LookupOutcome> =>
+      updateCompanyStatus(services, companyNumber, statusCutoff);
+    return runRateLimited(services, request, signal);
+  }
+
+  /** Returns null if it made no request. */
+  async function updateHolder(holder: Holder): Promise<LookupOutcome | null> {
+    if (holder.companyNumber) return updateNumber(holder.companyNumber);
+    if (!getMatchablePostcode(holder)) return null;
+    const match = await runRateLimited(
+      services,
+      () => matchHolderByName(services, holder, missCutoff),
+      signal,
+    );
+    return match?.outcome === 'found' ? updateNumber(match.value) : (match?.outcome ?? null);
+  }
+
+  let failureCount = 0;
+  for await (const holder of holders) {
+    const outcome = await updateHolder(holder);
+    if (signal?.aborted) return;
+    if (outcome) failureCount = outcome === 'unavailable' ? failureCount + 1 : 0;
+    if (failureCount === MAX_CONSECUTIVE_FAILURE_COUNT) {
+      services.logger.warn({ failureCount }, 'Companies House is unavailable: lookups postponed');
+      return;
+    }
+  }
+}
