@@ -17,11 +17,17 @@ const SIGNAL_ICONS: Record<Signal['kind'], IconName> = {
   company: 'business-outline',
 };
 
+export interface SignalAction {
+  icon: IconName;
+  hint: string;
+  onPress: () => void;
+}
+
 interface SignalCardProps {
   signal: Signal;
   /** Shows a spinner in place of the tone's icon. */
   isLoading?: boolean;
-  action?: { icon: IconName; hint: string; onPress: () => void };
+  action?: SignalAction;
 }
 
 export function SignalCard({ signal, isLoading = false, action }: SignalCardProps): ReactElement {
