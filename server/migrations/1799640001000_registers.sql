@@ -15,6 +15,7 @@ CREATE TABLE ingest_runs (
   outcome text NOT NULL CHECK (outcome IN ('applied', 'rejected', 'failed')),
   checksum text,
   source_date date,
+  source_date_kind text,
   is_first_load boolean NOT NULL DEFAULT false,
   counts jsonb,
   message text,

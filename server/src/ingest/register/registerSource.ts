@@ -1,0 +1,28 @@
+import type { Nation } from '../schemas.ts';
+import type { SourceDefinition } from '../sourceDefinition.ts';
+import { applyDifference, applyFirstLoad } from './applyRegister.ts';
+import { removeConflictingRows } from './registerChecks.ts';
+import {
+  listInvalidRowKeys,
+  parseRegisterRow,
+  REGISTER_ALIASES,
+  REGISTER_COLUMNS,
+} from './registerRow.ts';
+import type { RegisterColumn, RegisterField } from './registerRow.ts';
+
+export function createRegisterSource(
+  nation: Nation,
+): SourceDefinition<RegisterField, RegisterColumn> {
+  return {
+    aliases: REGISTER_ALIASES,
+    requiredFields: ['regNumber', 'name', 'expiryDate'],
+    stagingColumns: REGISTER_COLUMNS,
+    createRowParser: (context) => (row) => parseRegisterRow(nation, row, context),
+    listInvalidRowKeys: (row, cells) => listInvalidRowKeys(nation, row, cells),
+    removeConflictingRows,
+    applyStaging: (context, invalidRowKeys) =>
+      context.previousSourceDate === null
+        ? applyFirstLoad(context, nation)
+        : applyDifference(context, nation, invalidRowKeys),
+  };
+}

@@ -1,0 +1,98 @@
+import { pipeline } from 'node:stream/promises';
+import type { PoolClient } from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+import { HEADER_SEARCH_ROW_COUNT } from '../tables/header.ts';
+import { readTable } from '../tables/readTable.ts';
+import type { TableRow } from '../tables/table.ts';
+import { createColumnMapping, mergeAliases } from './columnMapping.ts';
+import type { ColumnMapping } from './columnMapping.ts';
+import type { IngestLog } from './ingestLog.ts';
+import { InvalidValueError } from './rejections.ts';
+import type { RowParser, SourceDefinition, StagingValue } from './sourceDefinition.ts';
+import type { SourceSettings } from './sourceSettings.ts';
+
+const MAX_TABLE_BYTES = 6 * 1024 ** 3;
+const MAX_WORKBOOK_BYTES = 256 * 1024 ** 2;
+const COPY_SPECIAL_CHARACTER = /[\\\t\n\r]/;
+
+export interface StagingJob {
+  filePath: string;
+  definition: SourceDefinition;
+  settings: SourceSettings;
+  parseRow: RowParser<string, string>;
+  log: IngestLog;
+}
+
+/** Formats a value for COPY's text format, in which a backslash escapes the next character. */
+function formatCopyValue(value: StagingValue | undefined): string {
+  if (value === null || value === undefined) return '\\N';
+  const text =
+    typeof value === 'object'
+      ? `{${value.map((element) => `"${element.replace(/["\\]/g, '\\$&')}"`).join(',')}}`
+      : String(value);
+  return COPY_SPECIAL_CHARACTER.test(text) ? text.replace(/[\\\t\n\r]/g, '\\$&') : text;
+}
+
+/** Joins the leading batches, so that the first holds every row that could be the header. */
+async function* joinLeadingBatches(batches: AsyncIterable<TableRow[]>): AsyncGenerator<TableRow[]> {
+  let leadingRows: TableRow[] | null = [];
+  for await (const rows of batches) {
+    const batch: TableRow[] = leadingRows?.concat(rows) ?? rows;
+    leadingRows = leadingRows && batch.length < HEADER_SEARCH_ROW_COUNT ? batch : null;
+    if (!leadingRows) yield batch;
+  }
+  if (leadingRows) yield leadingRows;
+}
+
+function formatBatch(rows: TableRow[], mapping: ColumnMapping, job: StagingJob): string {
+  const { definition, parseRow, log } = job;
+  const columns = Object.keys(definition.stagingColumns);
+  let text = '';
+  for (const row of rows) {
+    const { rowNumber, cells } = row;
+    if (rowNumber <= mapping.headerRowNumber) continue;
+    log.rowCount += 1;
+    const fields = mapping.readFields(row);
+    try {
+      mapping.validateShape(row);
+      const values = parseRow(fields);
+      if (values === null) continue;
+      log.addSampleRow(values);
+      text += rowNumber;
+      for (const column of columns) text += `\t${formatCopyValue(values[column])}`;
+      text += '\n';
+    } catch (error) {
+      if (!(error instanceof InvalidValueError)) throw error;
+      const keys = definition.listInvalidRowKeys?.(fields, cells) ?? [];
+      log.addInvalidRow({ rowNumber, message: error.describeAtLine(rowNumber), keys });
+    }
+  }
+  return text;
+}
+
+async function* generateCopyData(job: StagingJob): AsyncGenerator<string> {
+  const { filePath, definition, settings, log } = job;
+  const batches = readTable(filePath, {
+    maxBytes: MAX_TABLE_BYTES,
+    maxWorkbookBytes: MAX_WORKBOOK_BYTES,
+    aliases: mergeAliases(definition, settings),
+  });
+  let mapping: ColumnMapping | undefined;
+  for await (const rows of joinLeadingBatches(batches)) {
+    mapping ??= createColumnMapping(rows, definition, settings);
+    log.columnNames = mapping.columnNames;
+    const text = formatBatch(rows, mapping, job);
+    if (text) yield text;
+    log.reportProgress('reading');
+  }
+}
+
+/** Streams the file's valid rows into the temporary table `staging`. */
+export async function stageFile(client: PoolClient, job: StagingJob): Promise<void> {
+  const columns = Object.entries(job.definition.stagingColumns).map((column) => column.join(' '));
+  await client.query(
+    `CREATE TEMPORARY TABLE staging (row_number integer, ${columns.join(', ')}) ON COMMIT DROP`,
+  );
+  await pipeline(generateCopyData(job), client.query(copyFrom('COPY staging FROM STDIN')));
+  await client.query('ANALYZE staging');
+}

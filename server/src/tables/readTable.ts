@@ -1,0 +1,112 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { findTableEntry, openArchive, readEntry, rejectOversizedEntries } from './archive.ts';
+import type { ColumnAliases } from './header.ts';
+import { readDelimitedText } from './readDelimitedText.ts';
+import { isWorkbook, readWorkbook } from './readWorkbook.ts';
+import { formatMegabytes, TableError } from './table.ts';
+import type { TableRow } from './table.ts';
+
+export interface TableOptions {
+  /** The limit for the file, and for a CSV file inside a ZIP once expanded. */
+  maxBytes: number;
+  /** The limit for an XLSX file's expanded XML, which is held in memory. */
+  maxWorkbookBytes: number;
+  /** Selects the sheet of a workbook that has several. */
+  aliases: ColumnAliases<string>;
+}
+
+const CHUNK_BYTES = 64 * 1024;
+const SIGNATURE_BYTES = 512;
+const ZIP_SIGNATURE = /^PK(\x03\x04|\x05\x06)/;
+const UNSUPPORTED_SIGNATURES: [RegExp, string][] = [
+  [/^%PDF-/, 'a PDF document'],
+  [/^\xd0\xcf\x11\xe0/, 'a legacy XLS or password-protected workbook'],
+  [/^\x1f\x8b/, 'a gzip archive'],
+  [/^(\xef\xbb\xbf)?\s*<(!doctype|!--|html|head|body|meta|table|h1|div)/i, 'an HTML page'],
+  [/^(\xef\xbb\xbf)?\s*<\?xml/, 'an XML or HTML document'],
+  [/^(\xef\xbb\xbf)?\s*(\[\s*)?\{\s*"/, 'a JSON document'],
+  [/^(\x89PNG|\xff\xd8\xff)/, 'a picture'],
+];
+
+function* splitBuffer(content: Buffer): Generator<Buffer> {
+  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
+    yield content.subarray(offset, offset + CHUNK_BYTES);
+  }
+}
+
+async function readSignature(input: string | Buffer): Promise<string> {
+  const content = Buffer.isBuffer(input)
+    ? input
+    : await buffer(createReadStream(input, { end: SIGNATURE_BYTES }));
+  return content.toString('latin1', 0, SIGNATURE_BYTES);
+}
+
+async function* rejectUnsupportedFormats(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let isFirstChunk = true;
+  for await (const chunk of chunks) {
+    if (isFirstChunk) {
+      const signature = await readSignature(chunk);
+      const [, format] = UNSUPPORTED_SIGNATURES.find(([pattern]) => pattern.test(signature)) ?? [];
+      if (format) throw new TableError(`The file is ${format}, not a CSV or XLSX table.`);
+      isFirstChunk = false;
+    }
+    yield chunk;
+  }
+}
+
+async function* readArchive(
+  input: string | Buffer,
+  options: TableOptions,
+  isNested = false,
+): AsyncGenerator<TableRow[]> {
+  const archive = await openArchive(input);
+  try {
+    if (isWorkbook(archive)) {
+      yield await readWorkbook(archive, options.maxWorkbookBytes, options.aliases);
+      return;
+    }
+    if (isNested) throw new TableError('The XLSX file inside the ZIP file is not a workbook.');
+    const entry = findTableEntry(archive);
+    if (/\.xlsx$/i.test(entry.fileName)) {
+      rejectOversizedEntries([entry], options.maxWorkbookBytes);
+      yield* readArchive(await buffer(readEntry(archive, entry)), options, true);
+    } else {
+      rejectOversizedEntries([entry], options.maxBytes);
+      yield* readDelimitedText(rejectUnsupportedFormats(readEntry(archive, entry)));
+    }
+  } finally {
+    archive.zipFile.close();
+  }
+}
+
+function readPlainText(input: string | Buffer): AsyncGenerator<TableRow[]> {
+  const bytes = Buffer.isBuffer(input)
+    ? Readable.from(splitBuffer(input))
+    : createReadStream(input, { highWaterMark: CHUNK_BYTES });
+  return readDelimitedText(rejectUnsupportedFormats(bytes));
+}
+
+/**
+ * Yields the non-empty rows of a delimited text file or an XLSX file, or of either inside a ZIP, in
+ * batches. `input` is a path or the file's content. Throws `TableError` if there is no such table.
+ */
+export async function* readTable(
+  input: string | Buffer,
+  options: TableOptions,
+): AsyncGenerator<TableRow[]> {
+  const byteCount = Buffer.isBuffer(input) ? input.length : (await stat(input)).size;
+  if (byteCount > options.maxBytes) {
+    throw new TableError(`The file is larger than ${formatMegabytes(options.maxBytes)}.`);
+  }
+  const isArchive = ZIP_SIGNATURE.test(await readSignature(input));
+  let isEmpty = true;
+  for await (const rows of isArchive ? readArchive(input, options) : readPlainText(input)) {
+    if (rows.length === 0) continue;
+    isEmpty = false;
+    yield rows;
+  }
+  if (isEmpty) throw new TableError('The file is empty: it has no rows.');
+}

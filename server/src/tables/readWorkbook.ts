@@ -1,0 +1,94 @@
+import { buffer } from 'node:stream/consumers';
+import { zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/node';
+import { readEntry, rejectOversizedEntries } from './archive.ts';
+import type { Archive } from './archive.ts';
+import { countMappedColumns, findHeader } from './header.ts';
+import type { ColumnAliases } from './header.ts';
+import { hasContent, TableError } from './table.ts';
+import type { TableRow } from './table.ts';
+
+const BYTES_PER_ALLOCATED_CELL = 8;
+const CELL_REFERENCE = /\sr\s*=\s*["']([^"'\d]*)(\d+)/g;
+
+interface Sheet {
+  name: string;
+  rows: TableRow[];
+}
+
+export function isWorkbook({ entries }: Archive): boolean {
+  return entries.some((entry) => entry.fileName === 'xl/workbook.xml');
+}
+
+/** read-excel-file allocates the whole rectangle up to a sheet's furthest cell. */
+function countAllocatedCells(xml: string): number {
+  let rowCount = 0;
+  let columnCount = 1;
+  for (const [, letters = '', digits] of xml.matchAll(CELL_REFERENCE)) {
+    let columnNumber = 0;
+    for (const letter of letters) columnNumber = columnNumber * 26 + letter.charCodeAt(0) - 64;
+    columnCount = Math.max(columnCount, columnNumber);
+    rowCount = Math.max(rowCount, Number(digits));
+  }
+  return rowCount * columnCount;
+}
+
+/** read-excel-file has no limits, so it is given only entries whose real size has been checked. */
+async function repackWithinLimit(archive: Archive, maxBytes: number): Promise<Buffer> {
+  const entries = archive.entries.filter((entry) => /\.(xml|rels)$/.test(entry.fileName));
+  rejectOversizedEntries(entries, maxBytes);
+  const files: Record<string, Buffer> = {};
+  let cellCount = 0;
+  for (const entry of entries) {
+    const content = await buffer(readEntry(archive, entry));
+    files[entry.fileName] = content;
+    cellCount += countAllocatedCells(content.toString());
+  }
+  const maxCellCount = Math.floor(maxBytes / BYTES_PER_ALLOCATED_CELL);
+  if (cellCount > maxCellCount) {
+    throw new TableError(`The workbook spans more than ${maxCellCount} cells. Save it as CSV.`);
+  }
+  return Buffer.from(zipSync(files, { level: 0 }).buffer);
+}
+
+function formatCell(value: unknown): string {
+  // A workbook's dates have no time zone; the library returns them as UTC.
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  if (typeof value === 'string') return value.replaceAll('\0', '');
+  return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
+}
+
+async function parseSheets(workbook: Buffer): Promise<Sheet[]> {
+  try {
+    return (await readXlsxFile(workbook)).map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data
+        .map((values, index) => ({ rowNumber: index + 1, cells: values.map(formatCell) }))
+        .filter(hasContent),
+    }));
+  } catch (cause) {
+    throw new TableError('The XLSX file is damaged. Save it again, or as CSV.', { cause });
+  }
+}
+
+function selectSheet(sheets: Sheet[], aliases: ColumnAliases<string>): Sheet | undefined {
+  const columnCounts = sheets.map((sheet) => countMappedColumns(findHeader(sheet.rows, aliases)));
+  const maxColumnCount = Math.max(...columnCounts);
+  const bestSheets = sheets.filter((_sheet, index) => columnCounts[index] === maxColumnCount);
+  if (maxColumnCount > 0 && bestSheets.length > 1) {
+    const names = bestSheets.map((sheet) => sheet.name).join(', ');
+    throw new TableError(`Several sheets hold a table (${names}). Put all the rows on one sheet.`);
+  }
+  return bestSheets[0];
+}
+
+/** Returns the rows of the sheet whose header best fits `aliases`, else of the first with rows. */
+export async function readWorkbook(
+  archive: Archive,
+  maxBytes: number,
+  aliases: ColumnAliases<string>,
+): Promise<TableRow[]> {
+  const sheets = await parseSheets(await repackWithinLimit(archive, maxBytes));
+  const sheetsWithRows = sheets.filter((sheet) => sheet.rows.length > 0);
+  return selectSheet(sheetsWithRows, aliases)?.rows ?? [];
+}
