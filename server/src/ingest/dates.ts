@@ -1,8 +1,8 @@
 import { format, isValid, parse, parseISO } from 'date-fns';
 import { addCalendarDays, formatLondonDate } from '../clock.ts';
+import { memoize } from './memoize.ts';
 import { InvalidValueError, RejectionError } from './rejections.ts';
 
-const MAX_CACHE_SIZE = 100_000;
 const SPREADSHEET_EPOCH = '1899-12-30';
 /** Serial numbers from 1982 to 2091. */
 const SPREADSHEET_SERIAL = /^[3-6]\d{4}(\.\d+)?$/;
@@ -53,7 +53,6 @@ export interface DateParser {
 
 /** Creates the parser for one file, which repeats a few thousand dates many times. */
 export function createDateParser(): DateParser {
-  const cache = new Map<string, string | null>();
   const counts = { dayFirst: 0, monthFirst: 0, ambiguous: 0 };
   let monthFirstExample = '';
 
@@ -68,15 +67,14 @@ export function createDateParser(): DateParser {
     }
   }
 
+  const parseDistinctDate = memoize((text) => {
+    recordFieldOrder(text);
+    return parseCalendarDate(text);
+  });
+
   function parseDate(field: string, text: string): string | null {
     if (text === '') return null;
-    let date = cache.get(text);
-    if (date === undefined) {
-      date = parseCalendarDate(text);
-      recordFieldOrder(text);
-      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-      cache.set(text, date);
-    }
+    const date = parseDistinctDate(text);
     if (date !== null) return date;
     throw new InvalidValueError(field, text, 'a day-first date with a four-digit year');
   }

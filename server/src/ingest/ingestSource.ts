@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runInTransaction } from '../database/pool.ts';
 import type { Services } from '../services.ts';
+import { computeStatistics } from '../stats/computeStatistics.ts';
 import { TableError } from '../tables/table.ts';
 import { downloadSource, parseCompanyFileDate } from './download.ts';
 import { IngestLog } from './ingestLog.ts';
@@ -11,6 +12,7 @@ import { recordRun } from './ingestRuns.ts';
 import { loadFile } from './loadFile.ts';
 import { createRegisterSource } from './register/registerSource.ts';
 import { RejectionError } from './rejections.ts';
+import { nationSchema } from './schemas.ts';
 import type { SourceId } from './schemas.ts';
 import type { SourceDefinition } from './sourceDefinition.ts';
 import { loadSourceSettings } from './sourceSettings.ts';
@@ -105,5 +107,7 @@ export async function ingestSource(
     if (!isRejection) throw error;
     return buildReport({ outcome: 'rejected', message }, log);
   }
-  return buildReport({ outcome: isDryRun ? 'dry_run' : 'applied' }, log);
+  if (isDryRun) return buildReport({ outcome: 'dry_run' }, log);
+  if (nationSchema.safeParse(source).success) await computeStatistics(services);
+  return buildReport({ outcome: 'applied' }, log);
 }

@@ -6,14 +6,14 @@ import { readTable } from '../tables/readTable.ts';
 import type { TableRow } from '../tables/table.ts';
 import { createColumnMapping, mergeAliases } from './columnMapping.ts';
 import type { ColumnMapping } from './columnMapping.ts';
+import { formatCopyValue } from './copyFormat.ts';
 import type { IngestLog } from './ingestLog.ts';
 import { InvalidValueError } from './rejections.ts';
-import type { RowParser, SourceDefinition, StagingValue } from './sourceDefinition.ts';
+import type { RowParser, SourceDefinition } from './sourceDefinition.ts';
 import type { SourceSettings } from './sourceSettings.ts';
 
 const MAX_TABLE_BYTES = 6 * 1024 ** 3;
 const MAX_WORKBOOK_BYTES = 256 * 1024 ** 2;
-const COPY_SPECIAL_CHARACTER = /[\\\t\n\r]/;
 
 export interface StagingJob {
   filePath: string;
@@ -21,16 +21,6 @@ export interface StagingJob {
   settings: SourceSettings;
   parseRow: RowParser<string, string>;
   log: IngestLog;
-}
-
-/** Formats a value for COPY's text format, in which a backslash escapes the next character. */
-function formatCopyValue(value: StagingValue | undefined): string {
-  if (value === null || value === undefined) return '\\N';
-  const text =
-    typeof value === 'object'
-      ? `{${value.map((element) => `"${element.replace(/["\\]/g, '\\$&')}"`).join(',')}}`
-      : String(value);
-  return COPY_SPECIAL_CHARACTER.test(text) ? text.replace(/[\\\t\n\r]/g, '\\$&') : text;
 }
 
 /** Joins the leading batches, so that the first holds every row that could be the header. */
@@ -47,7 +37,7 @@ async function* joinLeadingBatches(batches: AsyncIterable<TableRow[]>): AsyncGen
 function formatBatch(rows: TableRow[], mapping: ColumnMapping, job: StagingJob): string {
   const { definition, parseRow, log } = job;
   const columns = Object.keys(definition.stagingColumns);
-  let text = '';
+  const lines: string[] = [];
   for (const row of rows) {
     const { rowNumber, cells } = row;
     if (rowNumber <= mapping.headerRowNumber) continue;
@@ -58,16 +48,16 @@ function formatBatch(rows: TableRow[], mapping: ColumnMapping, job: StagingJob):
       const values = parseRow(fields);
       if (values === null) continue;
       log.addSampleRow(values);
-      text += rowNumber;
-      for (const column of columns) text += `\t${formatCopyValue(values[column])}`;
-      text += '\n';
+      lines.push(
+        `${rowNumber}\t${columns.map((column) => formatCopyValue(values[column])).join('\t')}\n`,
+      );
     } catch (error) {
       if (!(error instanceof InvalidValueError)) throw error;
       const keys = definition.listInvalidRowKeys?.(fields, cells) ?? [];
       log.addInvalidRow({ rowNumber, message: error.describeAtLine(rowNumber), keys });
     }
   }
-  return text;
+  return lines.join('');
 }
 
 async function* generateCopyData(job: StagingJob): AsyncGenerator<string> {
@@ -94,5 +84,8 @@ export async function stageFile(client: PoolClient, job: StagingJob): Promise<vo
     `CREATE TEMPORARY TABLE staging (row_number integer, ${columns.join(', ')}) ON COMMIT DROP`,
   );
   await pipeline(generateCopyData(job), client.query(copyFrom('COPY staging FROM STDIN')));
-  await client.query('ANALYZE staging');
+  // The planner needs little more than the row count, and a full sample is ten times slower.
+  await client.query(
+    'SET LOCAL default_statistics_target = 10; ANALYZE staging; RESET default_statistics_target',
+  );
 }

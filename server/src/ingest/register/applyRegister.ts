@@ -86,7 +86,9 @@ export async function applyFirstLoad(
   await rejectForeignFile(context, nation);
   const added = await insertCarriers(context, nation, 'staging');
   // Search would otherwise be planned for an empty table until autovacuum runs.
-  await context.database.query('ANALYZE (SKIP_LOCKED) carriers');
+  await context.database.query(
+    'ANALYZE (SKIP_LOCKED) carriers, search_names, search_postings, search_words',
+  );
   return { added, updated: 0, removed: 0 };
 }
 

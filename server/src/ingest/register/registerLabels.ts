@@ -1,4 +1,5 @@
 import type { Activity, BusinessType, RegStatus, Tier } from '../../carriers/schemas.ts';
+import { memoize } from '../memoize.ts';
 import { InvalidValueError } from '../rejections.ts';
 
 /** Null when the source's status leaves the decision to the expiry date. */
@@ -45,28 +46,26 @@ function matchLabel<Value>(rules: LabelRules<Value>, label: string): Value | und
   return rules.find(([pattern]) => pattern.test(label))?.[1];
 }
 
-export function parseTier(label: string): Tier {
-  return matchLabel(TIER_RULES, label) ?? 'unknown';
-}
-
 export function getNumberTier(numberKey: string): Tier {
   return matchLabel(NUMBER_TIER_RULES, numberKey) ?? 'unknown';
 }
 
-export function parseActivities(label: string): Activity[] {
+export const parseTier = memoize((label): Tier => matchLabel(TIER_RULES, label) ?? 'unknown');
+
+export const parseActivities = memoize((label): readonly Activity[] => {
   // "Broker (not a carrier)" names an activity in order to deny it.
   if (/\b(no|not|non|except|excluding)\b/i.test(label)) return [];
   return ACTIVITY_RULES.filter(([pattern]) => pattern.test(label)).map(([, activity]) => activity);
-}
+});
 
-export function parseBusinessType(label: string): BusinessType {
-  return matchLabel(BUSINESS_TYPE_RULES, label) ?? 'other';
-}
+export const parseBusinessType = memoize(
+  (label): BusinessType => matchLabel(BUSINESS_TYPE_RULES, label) ?? 'other',
+);
 
 /** An unknown label is invalid, because "Suspended" must never read as current. */
-export function parseStatus(label: string): SourceStatus {
+export const parseStatus = memoize((label): SourceStatus => {
   const status = matchLabel(STATUS_RULES, label);
   if (status !== undefined) return status;
   const expected = 'current, expired, revoked, removed, or a label mapped in SOURCES_FILE';
   throw new InvalidValueError('status', label, expected);
-}
+});

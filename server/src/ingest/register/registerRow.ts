@@ -110,7 +110,8 @@ export function parseRegisterRow(
   const businessType = resolveBusinessType(row.businessType, legalName);
   const hasNoExpiry = NO_EXPIRY_LABEL.test(row.expiryDate);
   // A person is not a company, so that company's status must not be shown as theirs.
-  const isPerson = businessType === 'sole_trader' && !hasCorporateSuffix(legalName);
+  const hasCompanyNumber =
+    row.companyNumber !== '' && (businessType !== 'sole_trader' || hasCorporateSuffix(legalName));
   return {
     id: buildCarrierId(nation, regNumber),
     reg_number: regNumber,
@@ -125,7 +126,7 @@ export function parseRegisterRow(
     tier,
     activities: parseActivities(row.activities),
     expiry_date: hasNoExpiry ? null : parseDate('expiryDate', row.expiryDate),
-    company_number: isPerson ? null : parseCompanyNumber(row.companyNumber),
+    company_number: hasCompanyNumber ? parseCompanyNumber(row.companyNumber) : null,
     source_status: parseStatus(row.status),
   };
 }

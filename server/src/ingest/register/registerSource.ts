@@ -1,3 +1,4 @@
+import { refreshEnforcementLinks } from '../../enforcement/links.ts';
 import type { Nation } from '../schemas.ts';
 import type { SourceDefinition } from '../sourceDefinition.ts';
 import { applyDifference, applyFirstLoad } from './applyRegister.ts';
@@ -20,9 +21,13 @@ export function createRegisterSource(
     createRowParser: (context) => (row) => parseRegisterRow(nation, row, context),
     listInvalidRowKeys: (row, cells) => listInvalidRowKeys(nation, row, cells),
     removeConflictingRows,
-    applyStaging: (context, invalidRowKeys) =>
-      context.previousSourceDate === null
-        ? applyFirstLoad(context, nation)
-        : applyDifference(context, nation, invalidRowKeys),
+    applyStaging: async (context, invalidRowKeys) => {
+      const counts =
+        context.previousSourceDate === null
+          ? await applyFirstLoad(context, nation)
+          : await applyDifference(context, nation, invalidRowKeys);
+      await refreshEnforcementLinks(context.database);
+      return counts;
+    },
   };
 }
