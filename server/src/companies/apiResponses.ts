@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { calendarDateSchema, countSchema, textSchema } from '../http/schemas.ts';
-import { normaliseSpaces } from './companyRecord.ts';
-import type { CompanyRecord } from './companyRecord.ts';
+import { cleanCell } from '../tables/table.ts';
 import { companyStateSchema } from './schemas.ts';
+import type { CompanyStatus } from './schemas.ts';
 
-const nameSchema = textSchema.transform(normaliseSpaces);
+export type CompanyRecord = Omit<CompanyStatus, 'nameDiffers' | 'overdueFilings' | 'fetchedAt'>;
+
+/** Names can hold double spaces. */
+const nameSchema = z.string().transform(cleanCell);
 const overdueSchema = z.object({ overdue: z.boolean().nullish() });
 
 /** `status`, `has_been_liquidated` and `date_of_cessation` contradict real records: never add them. */

@@ -6,8 +6,7 @@ import {
   profileResponseSchema,
   searchResponseSchema,
 } from './apiResponses.ts';
-import type { FilingHistoryResponse, SearchResponse } from './apiResponses.ts';
-import type { CompanyRecord } from './companyRecord.ts';
+import type { CompanyRecord, FilingHistoryResponse, SearchResponse } from './apiResponses.ts';
 import { createRateLimitWindow } from './rateLimitWindow.ts';
 
 export const FILINGS_PAGE_SIZE = 25;

@@ -7,12 +7,8 @@ import type { Services } from '../services.ts';
 import { findUnmatchedCarrierIds } from './companyQueries.ts';
 import { matchHolderByName, updateCompanyStatus } from './companyUpdates.ts';
 import type { CompanyServices, LookupOutcome } from './companyUpdates.ts';
-import { updateHolders } from './jobRequests.ts';
-import type { JobServices } from './jobRequests.ts';
 import { getMatchablePostcode } from './nameMatching.ts';
-import type { Holder } from './nameMatching.ts';
 import type { CompanyLookupStatus, CompanyStatus } from './schemas.ts';
-import { getMissCutoff, STALE_HOLDERS_SQL } from './staleHolders.ts';
 
 export interface CompanyLookup {
   companyLookupStatus: CompanyLookupStatus;
@@ -86,23 +82,4 @@ export async function findStoredLookups(
   return new Map(
     carriers.map((carrier) => [carrier.id, buildLookup(getStatus(carrier), carrier.companyStatus)]),
   );
-}
-
-/** Looks up the carriers' companies whose status is older than `maxAgeMs`, the oldest first. */
-export async function refreshCompanies(
-  services: JobServices,
-  carrierIds: string[],
-  { maxAgeMs, signal }: { maxAgeMs: number; signal?: AbortSignal },
-): Promise<void> {
-  const { pool, clock, companiesHouse } = services;
-  if (!companiesHouse.hasApiKey) return;
-
-  const statusCutoff = subMilliseconds(clock.now(), maxAgeMs);
-  const missCutoff = getMissCutoff(clock.now());
-  const { rows } = await pool.query<Holder>(
-    `${STALE_HOLDERS_SQL} AND id IN (SELECT unnest($3::text[]))
-     ORDER BY company_fetched_at NULLS FIRST, id`,
-    [statusCutoff, missCutoff, [...new Set(carrierIds)]],
-  );
-  await updateHolders(services, rows, { statusCutoff, missCutoff }, signal);
 }

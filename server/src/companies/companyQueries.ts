@@ -1,6 +1,6 @@
 import type { Queryable } from '../database/pool.ts';
 import { buildLegalNameKey } from '../text/names.ts';
-import type { CompanyRecord } from './companyRecord.ts';
+import type { CompanyRecord } from './apiResponses.ts';
 
 export interface CompanyMatch {
   carrierId: string;
@@ -9,34 +9,45 @@ export interface CompanyMatch {
   companyNumber: string | null;
 }
 
-/** Stores the statuses as of `fetchedAt`. An older status never replaces a newer one. */
-export async function storeCompanies(
+/**
+ * Returns an upsert of the rows that `selectSql` gives, in the order of the columns below.
+ * An older status never replaces a newer one.
+ */
+export function buildCompaniesUpsert(selectSql: string): string {
+  return `
+    INSERT INTO companies (company_number, name, previous_names, name_keys, status, raw_status,
+      accounts_overdue, confirmation_statement_overdue, strike_off_proposed, incorporation_date,
+      fetched_at)
+    ${selectSql}
+    ON CONFLICT (company_number) DO UPDATE SET
+      name = excluded.name, previous_names = excluded.previous_names,
+      name_keys = excluded.name_keys, status = excluded.status, raw_status = excluded.raw_status,
+      accounts_overdue = excluded.accounts_overdue,
+      confirmation_statement_overdue = excluded.confirmation_statement_overdue,
+      strike_off_proposed = excluded.strike_off_proposed,
+      incorporation_date = excluded.incorporation_date, fetched_at = excluded.fetched_at
+    WHERE companies.fetched_at <= excluded.fetched_at`;
+}
+
+export async function storeCompany(
   database: Queryable,
-  companies: CompanyRecord[],
+  company: CompanyRecord,
   fetchedAt: Date,
 ): Promise<void> {
-  const rows = companies.map((company) => ({
-    ...company,
-    nameKeys: [company.name, ...company.previousNames].map(buildLegalNameKey),
-  }));
-  await database.query(
-    `INSERT INTO companies (company_number, name, previous_names, name_keys, status, raw_status,
-       accounts_overdue, confirmation_statement_overdue, strike_off_proposed, incorporation_date,
-       fetched_at)
-     SELECT *, $2::timestamptz FROM json_to_recordset($1) AS company (
-       "companyNumber" text, name text, "previousNames" text[], "nameKeys" text[], status text,
-       "rawStatus" text, "accountsOverdue" boolean, "confirmationStatementOverdue" boolean,
-       "strikeOffProposed" boolean, "incorporationDate" date)
-     ON CONFLICT (company_number) DO UPDATE SET
-       name = excluded.name, previous_names = excluded.previous_names,
-       name_keys = excluded.name_keys, status = excluded.status, raw_status = excluded.raw_status,
-       accounts_overdue = excluded.accounts_overdue,
-       confirmation_statement_overdue = excluded.confirmation_statement_overdue,
-       strike_off_proposed = excluded.strike_off_proposed,
-       incorporation_date = excluded.incorporation_date, fetched_at = excluded.fetched_at
-     WHERE companies.fetched_at <= excluded.fetched_at`,
-    [JSON.stringify(rows), fetchedAt],
-  );
+  const sql = buildCompaniesUpsert('VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)');
+  await database.query(sql, [
+    company.companyNumber,
+    company.name,
+    company.previousNames,
+    [company.name, ...company.previousNames].map(buildLegalNameKey),
+    company.status,
+    company.rawStatus,
+    company.accountsOverdue,
+    company.confirmationStatementOverdue,
+    company.strikeOffProposed,
+    company.incorporationDate,
+    fetchedAt,
+  ]);
 }
 
 export async function storeMissingCompany(

@@ -5,7 +5,7 @@ import type { LookupResult } from './companiesHouseClient.ts';
 import {
   findRecentOutcome,
   findValidMatch,
-  storeCompanies,
+  storeCompany,
   storeMatches,
   storeMissingCompany,
 } from './companyQueries.ts';
@@ -29,7 +29,7 @@ export const updateCompanyStatus = pMemoize(
     if (recentOutcome) return recentOutcome;
 
     const result = await companiesHouse.getProfile(companyNumber);
-    if (result.outcome === 'found') await storeCompanies(pool, [result.value], clock.now());
+    if (result.outcome === 'found') await storeCompany(pool, result.value, clock.now());
     if (result.outcome === 'not_found') await storeMissingCompany(pool, companyNumber, clock.now());
     return result.outcome;
   },

@@ -1,7 +1,7 @@
 import { format, parseISO } from 'date-fns';
 import { calendarDateSchema } from '../http/schemas.ts';
+import { cleanCell } from '../tables/table.ts';
 import type { FilingItem } from './apiResponses.ts';
-import { normaliseSpaces } from './companyRecord.ts';
 
 /** Wording by the start of a description key. The first match applies. */
 const LABELS_BY_KEY_PREFIX = Object.entries({
@@ -21,6 +21,8 @@ const LABELS_BY_KEY_PREFIX = Object.entries({
   'capital-allotment-shares': 'Shares issued',
   'capital-cancellation-shares': 'Shares cancelled',
   'capital-return-purchase-own-shares': 'Company bought back its own shares',
+  'capital-statement-capital': 'Statement of capital',
+  'certificate-change-of-name-re-registration': 'Re-registered as another type of company',
   'certificate-change-of-name': 'Company name changed',
   'cessation-of-a-person-with-significant-control': 'Person with significant control ceased',
   'change-account-reference-date': 'Financial year end changed',
@@ -85,7 +87,8 @@ function buildLabel(key: string): string {
 }
 
 function readText(value: unknown): string {
-  return typeof value === 'string' ? normaliseSpaces(value) : '';
+  // A backslash marks a line break in free text.
+  return typeof value === 'string' ? cleanCell(value.replaceAll('\\', ' ')) : '';
 }
 
 export function describeFilingCategory({ category }: FilingItem): string {

@@ -1,3 +1,4 @@
+import { max } from 'date-fns';
 import { runInTransaction } from '../database/pool.ts';
 import type { Services } from '../services.ts';
 import { matchHolderByName, updateCompanyStatus } from './companyUpdates.ts';
@@ -49,7 +50,7 @@ export async function updateHolders(
     if (requestedNumbers.has(companyNumber)) return null;
     requestedNumbers.add(companyNumber);
     const request = (): Promise<LookupOutcome> =>
-      updateCompanyStatus(services, companyNumber, statusCutoff);
+      updateCompanyStatus(services, companyNumber, max([statusCutoff, missCutoff]));
     return runRateLimited(services, request, signal);
   }
 

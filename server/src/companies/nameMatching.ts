@@ -14,7 +14,11 @@ const VARIABLE_WORD =
  * Returns the postcode under which `holder` may be matched by name. Returns null if it has no UK
  * postcode or may be a person, who must never inherit the status of a company with their name.
  */
-export function getMatchablePostcode({ name, postcode, businessType }: Holder): string | null {
+export function getMatchablePostcode({
+  name,
+  postcode,
+  businessType,
+}: Omit<Holder, 'id'>): string | null {
   const isCorporate =
     businessType === 'company' || (businessType !== 'sole_trader' && hasCorporateSuffix(name));
   return isCorporate && postcode ? parsePostcode(postcode) : null;
