@@ -1,0 +1,40 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { runBackgroundRefresh } from '../src/redux/lifecycle';
+import { getAppStore } from '../src/redux/store';
+import { registerApp } from '../src/registerApp';
+import { deviceServices } from '../src/services/deviceServices';
+import { createFakeBilling } from './billing.fake';
+import { createBrowserServices } from './browser/browserServices';
+import type { SharedFile } from './browser/documents';
+import type { DevControls } from './devControls';
+import { createFakePush } from './push.fake';
+
+const API_PORT = 4000;
+
+const isBrowser = Platform.OS === 'web';
+
+/** The server's dev entry runs on the same machine as Metro. */
+function getApiBaseUrl(): string {
+  const configuredUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof configuredUrl === 'string' && configuredUrl !== '') return configuredUrl;
+  const metroHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
+  return `http://${new URL(`http://${metroHost ?? 'localhost'}`).hostname}:${API_PORT}`;
+}
+
+const sharedFiles: SharedFile[] = [];
+const platformServices = isBrowser ? createBrowserServices(sharedFiles) : deviceServices;
+const billing = createFakeBilling(platformServices);
+const push = createFakePush(console.info);
+const services = { ...platformServices, apiBaseUrl: getApiBaseUrl(), billing, push };
+
+const controls: DevControls = {
+  billing,
+  push,
+  sharedFiles,
+  runBackgroundTask: () => getAppStore(services).dispatch(runBackgroundRefresh()),
+};
+globalThis.kerbcheckDev = controls;
+
+registerApp(services);

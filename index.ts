@@ -1,0 +1,13 @@
+import { registerApp } from './src/registerApp';
+import { unconnectedBilling } from './src/services/billing';
+import { deviceServices } from './src/services/deviceServices';
+import { createPush } from './src/services/push';
+
+const apiBaseUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+if (typeof apiBaseUrl !== 'string' || !/^https?:\/\/./.test(apiBaseUrl)) {
+  throw new Error(
+    `Invalid EXPO_PUBLIC_API_URL ${JSON.stringify(apiBaseUrl)}: set it to the server's address, such as https://api.example.com, and build the app again`,
+  );
+}
+
+registerApp({ ...deviceServices, apiBaseUrl, billing: unconnectedBilling, push: createPush() });

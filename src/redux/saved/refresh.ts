@@ -1,0 +1,74 @@
+import { chunk } from 'es-toolkit/array';
+
+import { api, UNTRACKED } from '../../api/api';
+import { getFailure } from '../../api/failure';
+import { FREE_SAVED_LIMIT } from '../../domain/limits';
+import { selectIsPro } from '../pro/selectors';
+import type { AppThunk, RootState } from '../types';
+import { selectSavedIds } from './selectors';
+import { savedRefreshFinished, savedRefreshStarted } from './slice';
+
+/** Small enough for a response to arrive within the timeout on a weak signal. */
+const CARRIERS_PER_REQUEST = 200;
+
+const AUTOMATIC_REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+
+/** `pro_required`: Pro has ended, and the list is longer than the free limit. */
+export type RefreshOutcome = 'refreshed' | 'failed' | 'pro_required';
+
+function selectCanRefresh(state: RootState): boolean {
+  return selectIsPro(state) || selectSavedIds(state).length <= FREE_SAVED_LIMIT;
+}
+
+/** Resolves to the number of carriers that could not be fetched. */
+function fetchSnapshots(carrierIds: string[]): AppThunk<Promise<number>> {
+  return async (dispatch) => {
+    let fetchedCount = 0;
+    for (const batch of chunk(carrierIds, CARRIERS_PER_REQUEST)) {
+      const { error } = await dispatch(api.endpoints.listSnapshots.initiate(batch, UNTRACKED));
+      const failureKind = getFailure(error)?.kind;
+      if (failureKind === undefined) fetchedCount += batch.length;
+      // Each remaining batch would wait for the same failure.
+      if (failureKind === 'offline' || failureKind === 'timeout') break;
+    }
+    return carrierIds.length - fetchedCount;
+  };
+}
+
+/** Re-checks the whole list, and records how many re-checks failed. */
+export function refreshSavedCarriers(): AppThunk<Promise<RefreshOutcome>> {
+  return (dispatch, getState, { services: { clock }, mutexes }) =>
+    mutexes.saved.runExclusive(async (): Promise<RefreshOutcome> => {
+      if (!selectCanRefresh(getState())) return 'pro_required';
+      const carrierIds = selectSavedIds(getState());
+      if (carrierIds.length === 0) return 'refreshed';
+      dispatch(savedRefreshStarted());
+      const failedCount = await dispatch(fetchSnapshots(carrierIds));
+      const finishedAt = clock.now().toISOString();
+      dispatch(savedRefreshFinished({ finishedAt, carrierCount: carrierIds.length, failedCount }));
+      return failedCount === 0 ? 'refreshed' : 'failed';
+    });
+}
+
+/** Completes the carriers that were saved from an import or while offline. */
+export function refreshMissingSnapshots(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { mutexes }) =>
+    mutexes.saved.runExclusive(async () => {
+      const state = getState();
+      if (!selectCanRefresh(state)) return;
+      const carrierIds = selectSavedIds(state).filter((id) => !state.checks[id]?.snapshot);
+      await dispatch(fetchSnapshots(carrierIds));
+    });
+}
+
+/** Automatic re-checks of the whole list are part of Pro. */
+export function refreshSavedCarriersIfDue(): AppThunk<Promise<unknown>> {
+  return (dispatch, getState, { services: { clock } }) => {
+    const { lastRefresh, isRefreshing } = getState().saved;
+    const isRecent =
+      lastRefresh?.failedCount === 0 &&
+      clock.now().getTime() - Date.parse(lastRefresh.finishedAt) < AUTOMATIC_REFRESH_INTERVAL_MS;
+    const isDue = selectIsPro(getState()) && !isRecent && !isRefreshing;
+    return isDue ? dispatch(refreshSavedCarriers()) : dispatch(refreshMissingSnapshots());
+  };
+}
