@@ -20,6 +20,9 @@ function convertToProblem(error: unknown): ProblemError {
     return new ProblemError(400, 'Invalid path parameter: malformed percent-encoding');
   }
   // The body parsers raise these.
+  if (isHttpError(error) && error.status === 413) {
+    return new ProblemError(413, `The body is larger than ${Number(error.limit) / 1024 ** 2} MB.`);
+  }
   if (isHttpError(error) && error.status < 500) {
     return new ProblemError(error.status, `Invalid body: ${error.message}`);
   }

@@ -1,6 +1,18 @@
+import { getToday } from '../clock.ts';
+import { defineRoute } from '../http/route.ts';
 import type { Route } from '../http/route.ts';
+import { findLoadedSources, getRegisterDates } from '../ingest/loadedSources.ts';
 import type { Services } from '../services.ts';
+import { matchList } from './matchList.ts';
+import { readList } from './readList.ts';
+import { matchImportOperation } from './schemas.ts';
 
-export function createImportRoutes(_services: Services): Route[] {
-  return [];
+export function createImportRoutes({ pool, clock }: Services): Route[] {
+  return [
+    defineRoute(matchImportOperation, async ({ body }) => {
+      const listRows = await readList(body);
+      const registerDates = getRegisterDates(await findLoadedSources(pool));
+      return { rows: await matchList(pool, listRows, getToday(clock)), ...registerDates };
+    }),
+  ];
 }

@@ -1,7 +1,10 @@
 import { splitNameWords } from '../text/names.ts';
 
 /** Words that people add or omit freely when they type a firm's name. */
-export const STOP_WORDS = new Set(['ltd', 'plc', 'llp', 'cic', 'and', 'the']);
+const STOP_WORDS = new Set(['ltd', 'plc', 'llp', 'cic', 'and', 'the']);
+
+/** Correct spellings that the lexicon lacks, because indexing drops or abbreviates them. */
+export const OMITTED_SPELLINGS = [...STOP_WORDS, 'limited', 'company'];
 
 /** Joins each run of single characters, so that "J.B.", "J & B" and "JB" are one word. */
 function joinInitials(words: string[]): string[] {
