@@ -1,5 +1,6 @@
 import { rejectIfTooManyMissing } from '../ingest/rejections.ts';
 import type { IngestContext, IngestCounts } from '../ingest/sourceDefinition.ts';
+import { refreshEnforcementLinks } from './links.ts';
 
 const MAX_MISSING_PERCENT = 20;
 
@@ -82,5 +83,6 @@ export async function applyActions(
   const updated = await countRows(UPDATE_CHANGED_SQL, [invalidRowKeys]);
   const added = await countRows(INSERT_NEW_SQL, [now, previousSourceDate === null]);
   await database.query('ANALYZE (SKIP_LOCKED) enforcement_actions');
+  await refreshEnforcementLinks(database);
   return { added, updated, removed };
 }
