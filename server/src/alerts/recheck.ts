@@ -1,6 +1,6 @@
 import { subMilliseconds } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
-import { refreshCompanies } from '../companies/companyLookup.ts';
+import { refreshCompanies } from '../companies/refreshCompanies.ts';
 import type { Queryable } from '../database/pool.ts';
 import { refreshDueEntitlements } from '../devices/entitlements.ts';
 import type { Services } from '../services.ts';

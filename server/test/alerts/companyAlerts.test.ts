@@ -1,0 +1,118 @@
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { startFakeCompaniesHouse } from '../../dev/fakeCompaniesHouse.ts';
+import type { FakeCompany } from '../../dev/fakeCompaniesHouse.ts';
+import { runRecheck } from '../../src/alerts/recheck.ts';
+import { createDeviceTestServer, OTHER_INSTALL_ID } from '../support/devices.ts';
+import { loadRegister } from '../support/registers.ts';
+
+const COMPANY = { companyNumber: '09000001', name: 'BRINDLE SKIPS LTD' };
+const COMPANY_FACTS = { companyName: COMPANY.name, companyNameDiffers: false };
+const TWO_DAYS_LATER = '2027-01-13T09:00:00Z';
+
+const companiesHouse = await startFakeCompaniesHouse();
+const { api, services, setTime, putDevice, listAlerts } = await createDeviceTestServer({
+  environment: { COMPANIES_HOUSE_BASE_URL: companiesHouse.url, COMPANIES_HOUSE_API_KEY: 'key' },
+});
+services.companiesHouse.waitForJobInterval = () => Promise.resolve();
+
+beforeEach(async () => {
+  companiesHouse.setFault(null);
+  await loadRegister(services, 'ENG', [
+    { ...COMPANY, regNumber: 'CBDU1' },
+    { ...COMPANY, regNumber: 'CBDU2', expiryDate: '2027-01-31' },
+  ]);
+  await putDevice({ watchlist: ['ENG-CBDU1'] });
+});
+afterAll(() => companiesHouse.close());
+
+function setCompany(overrides: Partial<FakeCompany>) {
+  companiesHouse.setCompanies([{ ...COMPANY, ...overrides }]);
+}
+
+async function recheckAndListAlerts() {
+  await runRecheck(services);
+  return (await listAlerts()).map(({ kind, facts }) => ({ kind, facts }));
+}
+
+describe('company alerts', () => {
+  it('do not fire for an active company with overdue filings', async () => {
+    setCompany({ accountsOverdue: true });
+
+    expect(await recheckAndListAlerts()).toEqual([]);
+  });
+
+  it('fire once for a dissolved company', async () => {
+    setCompany({ status: 'dissolved' });
+    await runRecheck(services);
+
+    setTime(TWO_DAYS_LATER);
+
+    expect(await recheckAndListAlerts()).toEqual([
+      { kind: 'company_dissolved', facts: COMPANY_FACTS },
+    ]);
+  });
+
+  it.each([
+    ['liquidation', { status: 'liquidation' }],
+    ['administration', { status: 'administration' }],
+    ['other', { status: 'receivership' }],
+    ['active', { strikeOffProposed: true }],
+  ])('report a company at risk with the state %s', async (companyState, overrides) => {
+    setCompany(overrides);
+
+    expect(await recheckAndListAlerts()).toEqual([
+      { kind: 'company_at_risk', facts: { ...COMPANY_FACTS, companyState } },
+    ]);
+  });
+
+  it('fire again for another adverse status', async () => {
+    setCompany({ status: 'administration' });
+    await runRecheck(services);
+
+    setCompany({ status: 'liquidation' });
+    setTime(TWO_DAYS_LATER);
+
+    expect(await recheckAndListAlerts()).toMatchObject([
+      { facts: { companyState: 'liquidation' } },
+      { facts: { companyState: 'administration' } },
+    ]);
+  });
+
+  it("say when the company's name differs from the holder's", async () => {
+    setCompany({ name: 'TARN METALS LTD', status: 'dissolved' });
+
+    expect(await recheckAndListAlerts()).toMatchObject([
+      { facts: { companyName: 'TARN METALS LTD', companyNameDiffers: true } },
+    ]);
+  });
+
+  it('cost one request for a company that several carriers and devices share', async () => {
+    setCompany({});
+    await putDevice({ watchlist: ['ENG-CBDU1', 'ENG-CBDU2'] }, OTHER_INSTALL_ID);
+    const initialRequestCount = companiesHouse.requestCount;
+
+    await runRecheck(services);
+
+    expect(companiesHouse.requestCount - initialRequestCount).toBe(1);
+  });
+});
+
+describe('a Companies House outage', () => {
+  it('raises no company alert and does not stop a date alert', async () => {
+    await putDevice({ watchlist: ['ENG-CBDU2'] });
+
+    companiesHouse.setFault({ kind: 'status', status: 500 });
+
+    expect(await recheckAndListAlerts()).toMatchObject([{ kind: 'expiry_soon' }]);
+  });
+
+  it('raises no alert from a stored status older than 24 hours', async () => {
+    setCompany({ strikeOffProposed: true });
+    await api.get('/carriers/ENG-CBDU1').expect(200);
+    setTime(TWO_DAYS_LATER);
+
+    companiesHouse.setFault({ kind: 'status', status: 500 });
+
+    expect(await recheckAndListAlerts()).toEqual([]);
+  });
+});
