@@ -1,1 +1,4 @@
-module.exports = require('../app.config.ts').default;
+// Expo transpiles only the configuration file itself, not the TypeScript that it requires.
+const { require: requireTypeScript } = require('tsx/cjs/api');
+
+module.exports = requireTypeScript('../app.config.ts', module.filename).default;

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import type { RetryableFailureKind } from '../api/failure';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
@@ -17,13 +18,13 @@ export const FAILURE_CONTENT = {
   },
   server: {
     icon: 'warning-outline',
-    title: 'Kerbcheck isn’t answering',
-    message: 'The problem is on our side. Try again in a moment.',
+    title: 'Couldn’t reach Kerbcheck',
+    message: 'The problem may be on our side. Try again in a moment.',
   },
-} satisfies Record<string, { icon: IconName; title: string; message: string }>;
+} satisfies Record<RetryableFailureKind, { icon: IconName; title: string; message: string }>;
 
 interface RequestFailureProps {
-  kind: keyof typeof FAILURE_CONTENT;
+  kind: RetryableFailureKind;
   onRetry: () => void;
   /** Keep this component mounted during a retry, since it remembers that one was made. */
   isRetrying: boolean;

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { api } from '../../api/api';
+import { getFailure, getRetryableKind } from '../../api/failure';
+import { Column } from '../../components/Column';
+import { FailureBanner } from '../../components/FailureBanner';
+import { GroupedItem, GroupedList } from '../../components/GroupedList';
+import { ListRow } from '../../components/ListRow';
+import { NextPageStatus } from '../../components/NextPageStatus';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonList } from '../../components/Skeleton';
+import { SlowNotice } from '../../components/SlowNotice';
+import { useScrollProps } from '../../components/useScrollProps';
+import { formatDate } from '../../domain/dates';
+import { formatCount, joinParts } from '../../domain/text';
+import { SPACING } from '../../theme/metrics';
+
+interface FilingListProps {
+  companyNumber: string;
+  /** Scrolls with the list. */
+  header: ReactElement;
+}
+
+export function FilingList({ companyNumber, header }: FilingListProps): ReactElement {
+  const scrollProps = useScrollProps();
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } =
+    api.useListFilingsInfiniteQuery(companyNumber);
+  const filings = useMemo(() => data?.pages.flatMap((page) => page.filings) ?? [], [data]);
+  const totalCount = data?.pages[0]?.totalCount;
+  const failure = getFailure(error);
+
+  function loadMore(): void {
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  }
+
+  function retry(): void {
+    void (hasNextPage ? fetchNextPage() : refetch());
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (data) {
+      return (
+        <GroupedList>
+          <ListRow icon="document-outline" title="Companies House lists no filings" />
+        </GroupedList>
+      );
+    }
+    if (failure) {
+      return (
+        <FailureBanner
+          kind={getRetryableKind(failure)}
+          message="The filings couldn’t be loaded. You can also read them at Companies House."
+          onRetry={retry}
+          isRetrying={isFetching}
+        />
+      );
+    }
+    return (
+      <Column>
+        <SlowNotice />
+        <SkeletonList label="Loading filings" />
+      </Column>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={filings}
+      renderItem={({ item, index }) => (
+        <GroupedItem isFirst={index === 0} isLast={index === filings.length - 1}>
+          <ListRow
+            title={item.description}
+            subtitle={joinParts([formatDate(item.date), item.category])}
+          />
+        </GroupedItem>
+      )}
+      onEndReached={loadMore}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {header}
+          <SectionHeader
+            title="Filings"
+            trailing={totalCount ? `${formatCount(totalCount, 'filing')}, newest first` : null}
+          />
+        </Column>
+      }
+      ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={
+        data && <NextPageStatus failure={failure} isFetching={isFetching} onRetry={retry} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
+});

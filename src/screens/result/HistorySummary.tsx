@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { CheckSnapshot } from '../../api/types';
+import { GroupedList } from '../../components/GroupedList';
+import { ListRow } from '../../components/ListRow';
+import { formatDate } from '../../domain/dates';
+import { describeRegisterChange } from '../../domain/registerChanges';
+import { joinParts } from '../../domain/text';
+
+export function HistorySummary({ snapshot }: { snapshot: CheckSnapshot }): ReactElement {
+  const navigation = useNavigation();
+  const { carrier, history } = snapshot;
+  const [latestChange] = history.changes;
+  const summary = latestChange
+    ? joinParts([
+        describeRegisterChange(latestChange, carrier.nation).title,
+        formatDate(latestChange.date),
+      ])
+    : `No changes seen since ${formatDate(history.observedSince)}`;
+
+  return (
+    <GroupedList>
+      <ListRow
+        icon="time-outline"
+        title="Register history"
+        subtitle={summary}
+        onPress={() => navigation.navigate('RegisterHistory', { carrierId: carrier.id })}
+      />
+    </GroupedList>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import type { Carrier } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { CarrierIdentity } from '../../components/CarrierIdentity';
+import { Column } from '../../components/Column';
+import { HeadlineCard } from '../../components/HeadlineCard';
+import { ScrollContent } from '../../components/ScrollContent';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import type { Assessment } from '../../domain/assessment';
+import { formatRelativeDateTime } from '../../domain/dates';
+import type { CarrierCheck } from '../../redux/checks/hooks';
+import { useToday } from '../../redux/session/hooks';
+import { HistorySummary } from './HistorySummary';
+import { RefreshStatus } from './RefreshStatus';
+import { RegulatorLinks } from './RegulatorLinks';
+import { ResultRecords } from './ResultRecords';
+import { SignalList } from './SignalList';
+import { SourceList } from './SourceList';
+import { SuccessorLink } from './SuccessorLink';
+
+interface ResultContentProps {
+  check: CarrierCheck & { carrier: Carrier; assessment: Assessment };
+  query: string | undefined;
+}
+
+export function ResultContent({ check, query }: ResultContentProps): ReactElement {
+  const { carrier, assessment, snapshot, sourceDate, isRefreshing, recheck } = check;
+  const today = useToday();
+  const refreshOptions = usePullToRefresh(recheck, isRefreshing);
+
+  return (
+    <ScrollContent {...refreshOptions}>
+      <Column gap="xxs">
+        <CarrierIdentity carrier={carrier} sourceDate={sourceDate} />
+        <AppText variant="small" color="textSecondary">
+          {snapshot
+            ? `Checked ${formatRelativeDateTime(snapshot.takenAt, today)}`
+            : 'Not fully checked yet'}
+        </AppText>
+      </Column>
+      <HeadlineCard headline={assessment.headline} />
+      <RefreshStatus check={check} />
+      {snapshot?.successor && <SuccessorLink successor={snapshot.successor} query={query} />}
+      {assessment.notices.length > 0 && <Banner message={assessment.notices.join(' ')} />}
+      <SignalList
+        signals={assessment.signals}
+        snapshot={snapshot}
+        isFetching={isRefreshing}
+        onRecheck={recheck}
+      />
+      <ResultRecords carrier={carrier} snapshot={snapshot} query={query} />
+      {snapshot && <HistorySummary snapshot={snapshot} />}
+      <RegulatorLinks carrier={carrier} />
+      {snapshot && <SourceList snapshot={snapshot} />}
+    </ScrollContent>
+  );
+}

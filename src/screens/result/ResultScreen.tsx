@@ -1,0 +1,42 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import type { RootScreenProps } from '../../navigation/types';
+import { useCarrierCheck } from '../../redux/checks/hooks';
+import { ResultActions } from './ResultActions';
+import { ResultContent } from './ResultContent';
+import { UnknownCarrier } from './UnknownCarrier';
+
+export function ResultScreen({ route, navigation }: RootScreenProps<'Result'>): ReactElement {
+  const { carrierId, carrier: row, query } = route.params;
+  const check = useCarrierCheck(carrierId, row);
+  const { carrier, assessment, snapshot, isRefreshing, recheck } = check;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <Button
+          variant="plain"
+          icon="refresh"
+          label="Re-check"
+          isLoading={isRefreshing}
+          onPress={recheck}
+        />
+      ),
+    });
+  }, [navigation, isRefreshing, recheck]);
+
+  return (
+    <Screen key={carrierId}>
+      {carrier && assessment ? (
+        <>
+          <ResultContent check={{ ...check, carrier, assessment }} query={query} />
+          <ResultActions carrier={carrier} snapshot={snapshot} query={query} />
+        </>
+      ) : (
+        <UnknownCarrier check={check} />
+      )}
+    </Screen>
+  );
+}

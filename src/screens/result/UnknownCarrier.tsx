@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { getRetryableKind } from '../../api/failure';
+import { Column } from '../../components/Column';
+import { EmptyState } from '../../components/EmptyState';
+import { RegulatorFallback } from '../../components/RegulatorFallback';
+import { RequestFailure } from '../../components/RequestFailure';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton } from '../../components/Skeleton';
+import { SlowNotice } from '../../components/SlowNotice';
+import { EMPTY_SEARCH_MESSAGE } from '../../domain/sources';
+import type { CarrierCheck } from '../../redux/checks/hooks';
+
+const SIGNAL_COUNT = 5;
+
+function ResultSkeleton(): ReactElement {
+  return (
+    <Column accessible role="progressbar" aria-label="Checking the carrier" gap="sm">
+      <Skeleton width="75%" height={30} />
+      <Skeleton width="90%" />
+      <Skeleton width="60%" />
+      <Skeleton height={96} />
+      {Array.from({ length: SIGNAL_COUNT }, (_, index) => (
+        <Skeleton key={index} height={66} />
+      ))}
+    </Column>
+  );
+}
+
+/** Result while the phone knows nothing about the carrier but its id. */
+export function UnknownCarrier({ check }: { check: CarrierCheck }): ReactElement {
+  const { failure, isRefreshing, recheck } = check;
+
+  if (failure === null) {
+    return (
+      <ScrollContent>
+        <SlowNotice />
+        <ResultSkeleton />
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent>
+      {failure.kind === 'not_found' ? (
+        <EmptyState icon="search" tone="warning" title={EMPTY_SEARCH_MESSAGE}>
+          <RegulatorFallback />
+        </EmptyState>
+      ) : (
+        <RequestFailure
+          kind={getRetryableKind(failure)}
+          onRetry={recheck}
+          isRetrying={isRefreshing}
+          alternative={<RegulatorFallback />}
+        />
+      )}
+    </ScrollContent>
+  );
+}

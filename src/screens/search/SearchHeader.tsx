@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '../../components/AppText';
+import { BrandHeader } from '../../components/BrandHeader';
+import { BrandMark } from '../../components/BrandMark';
+import { SearchField } from '../../components/SearchField';
+import { MAX_QUERY_LENGTH } from '../../domain/limits';
+import { SPACING } from '../../theme/metrics';
+
+/** In points at a font scale of 1. Below these, the full question and hint do not fit. */
+const MIN_QUESTION_HEIGHT = 700;
+const MIN_FULL_HINT_WIDTH = 385;
+
+interface SearchHeaderProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function SearchHeader({ text, onChangeText, onSubmit }: SearchHeaderProps): ReactElement {
+  const { width, height, fontScale } = useWindowDimensions();
+
+  return (
+    <BrandHeader>
+      {text === '' && (
+        <Animated.View entering={FadeIn} style={styles.introduction}>
+          <View style={styles.brand}>
+            <BrandMark />
+            <AppText variant="heading" color="onBrand">
+              Kerbcheck
+            </AppText>
+          </View>
+          {height / fontScale >= MIN_QUESTION_HEIGHT && (
+            <AppText role="heading" variant="display" color="onBrand">
+              Who’s taking{'\n'}your waste?
+            </AppText>
+          )}
+        </Animated.View>
+      )}
+      <SearchField
+        label="Search by name, postcode or registration number"
+        placeholder={
+          width / fontScale >= MIN_FULL_HINT_WIDTH
+            ? 'Name, postcode or registration number'
+            : 'Name, postcode or number'
+        }
+        value={text}
+        maxLength={MAX_QUERY_LENGTH}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+      />
+    </BrandHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.lg, paddingHorizontal: SPACING.xxs },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
