@@ -1,0 +1,54 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import type { RootParamList } from '../../src/navigation/types';
+import { getAppStore } from '../../src/redux/store';
+import type { TestServices } from './createTestServices';
+import { flushPromises } from './startStore';
+
+// Search waits for a real debounce timer, which a busy machine delays.
+configure({ asyncUtilTimeout: 10_000 });
+
+const SEARCH_LABEL = 'Search by name, postcode or registration number';
+
+/** Launches the whole app on the Search tab. After `screen.unmount()`, a second call is a restart. */
+export async function renderApp(services: TestServices) {
+  const runServices = { ...services };
+  render(<App services={runServices} />);
+  // The first flush rehydrates and mounts the screens; the second completes their requests.
+  await flushPromises();
+  await flushPromises();
+  return { store: getAppStore(runServices) };
+}
+
+export async function navigateTo<RouteName extends keyof RootParamList>(
+  name: RouteName,
+  params?: RootParamList[RouteName],
+) {
+  act(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
+  await flushPromises();
+}
+
+export async function goBack() {
+  act(() => navigationRef.goBack());
+  await flushPromises();
+}
+
+/** Presses the control with this role and name, and completes the requests that it starts. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushPromises();
+}
+
+/** Types a query and presses the return key. */
+export async function searchFor(query: string) {
+  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), query);
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
+  await flushPromises();
+}
+
+export async function setIsOnline(services: TestServices, isOnline: boolean) {
+  act(() => services.network.setIsOnline(isOnline));
+  await flushPromises();
+}
