@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Carrier } from '../api/types';
+import type { PaywallReason } from '../domain/pro';
 
 export type TabParamList = {
   Search: undefined;
@@ -22,7 +23,7 @@ type CheckParamList = {
 /** The routes of stacks/accountScreens.tsx. */
 type AccountParamList = {
   Alerts: undefined;
-  Paywall: undefined;
+  Paywall: { reason: PaywallReason };
   PdfPreview: { carrierId: string; query?: string };
   DataSources: undefined;
   Privacy: undefined;

@@ -1,8 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { PaywallScreen } from '../../screens/paywall/PaywallScreen';
 import { RootStack } from '../RootStack';
 
-/** Alerts, Pro, the PDF of a check and the pages of Settings. */
+/** Alerts, Pro and the pages of Settings. */
 export function renderAccountScreens(): ReactElement {
-  return <RootStack.Group>{null}</RootStack.Group>;
+  return (
+    <RootStack.Group>
+      <RootStack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ title: 'Kerbcheck Pro', headerShown: false, animation: 'slide_from_bottom' }}
+      />
+    </RootStack.Group>
+  );
 }
