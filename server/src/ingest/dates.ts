@@ -18,7 +18,7 @@ const REFERENCE_DATE = new Date(2030, 0, 1);
  * a month name: 01/02/20 may be year first, or a date that was cut short.
  */
 const FORMATS: [RegExp, string][] = [
-  [/^\d{4} \d\d? \d\d?$/, 'yyyy M d'],
+  [/^\d{4} (\d\d \d\d|\d \d\d?)$/, 'yyyy M d'],
   [/^\d\d? \d\d? \d{4}$/, 'd M yyyy'],
   [/^\d{8}$/, 'yyyyMMdd'],
   [/^\d\d? [a-z]+ \d{4}$/, 'd MMMM yyyy'],

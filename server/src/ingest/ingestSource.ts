@@ -1,7 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { companiesSource } from '../companies/companiesSource.ts';
 import { runInTransaction } from '../database/pool.ts';
+import { enforcementSource } from '../enforcement/enforcementSource.ts';
 import type { Services } from '../services.ts';
 import { computeStatistics } from '../stats/computeStatistics.ts';
 import { TableError } from '../tables/table.ts';
@@ -36,7 +38,8 @@ export type IngestReport = IngestOutcome &
 type IngestServices = Pick<Services, 'config' | 'clock' | 'logger' | 'pool'>;
 
 function getSourceDefinition(source: SourceId): SourceDefinition {
-  if (source === 'enforcement' || source === 'companies') throw new Error(`No source ${source}`);
+  if (source === 'companies') return companiesSource;
+  if (source === 'enforcement') return enforcementSource;
   return createRegisterSource(source);
 }
 
@@ -47,7 +50,7 @@ async function fetchAndLoad(
   startedAt: Date,
 ): Promise<void> {
   const { source, isDryRun, isForced = false } = options;
-  const settings = await loadSourceSettings(config, source);
+  const settings = loadSourceSettings(config, source);
   const job = { source, definition: getSourceDefinition(source), settings, isForced, clock, log };
 
   const load = (filePath: string, fileDate: string | undefined): Promise<void> =>

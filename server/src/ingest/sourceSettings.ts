@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import type { Config } from '../config.ts';
 import { SOURCE_IDS, sourceIdSchema } from './schemas.ts';
@@ -34,29 +34,26 @@ export interface SourceSettings {
   values: Record<string, Record<string, string>>;
 }
 
-async function readSourcesFile(path: string | undefined): Promise<SourcesFile> {
+function readSourcesFile(path: string | undefined): SourcesFile {
   if (path === undefined) return {};
   try {
-    return sourcesFileSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
+    return sourcesFileSchema.parse(JSON.parse(new TextDecoder().decode(readFileSync(path))));
   } catch (cause) {
     const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
     throw new Error(`Invalid SOURCES_FILE "${path}":\n${reason}`, { cause });
   }
 }
 
-/** Reads the operator's file on each call, so that an edit needs no restart. */
-export async function loadSourceSettings(
+/** Reads the operator's file on each call, so that an edit applies to the next ingest. */
+export function loadSourceSettings(
   { sourcesFile }: Pick<Config, 'sourcesFile'>,
   source: SourceId,
-): Promise<SourceSettings> {
-  const overrides = (await readSourcesFile(sourcesFile))[source];
+): SourceSettings {
+  const overrides = readSourcesFile(sourcesFile)[source];
   return { url: DEFAULT_URLS[source] ?? null, columns: {}, values: {}, ...overrides };
 }
 
 /** Returns the sources that have a download URL. Throws if the operator's file is invalid. */
-export async function listConfiguredSources(
-  config: Pick<Config, 'sourcesFile'>,
-): Promise<SourceId[]> {
-  const settings = await Promise.all(SOURCE_IDS.map((id) => loadSourceSettings(config, id)));
-  return SOURCE_IDS.filter((_id, index) => settings[index]?.url);
+export function listConfiguredSources(config: Pick<Config, 'sourcesFile'>): SourceId[] {
+  return SOURCE_IDS.filter((source) => loadSourceSettings(config, source).url !== null);
 }

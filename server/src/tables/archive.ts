@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 import type { Entry, ZipFile } from 'yauzl';
 import { formatMegabytes, TableError } from './table.ts';
@@ -47,7 +48,14 @@ export function rejectOversizedEntries(entries: Entry[], maxBytes: number): void
 
 export async function* readEntry({ zipFile }: Archive, entry: Entry): AsyncGenerator<Buffer> {
   try {
-    yield* await zipFile.openReadStreamPromise(entry);
+    // yauzl verifies an entry's size but not its checksum.
+    const chunks: AsyncIterable<Buffer> = await zipFile.openReadStreamPromise(entry);
+    let checksum = 0;
+    for await (const chunk of chunks) {
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+    if (checksum !== entry.crc32) throw new Error(`wrong checksum for ${entry.fileName}`);
   } catch (error) {
     throw createDamagedArchiveError(error);
   }

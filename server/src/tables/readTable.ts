@@ -14,7 +14,7 @@ export interface TableOptions {
   maxBytes: number;
   /** The limit for an XLSX file's expanded XML, which is held in memory. */
   maxWorkbookBytes: number;
-  /** Selects the sheet of a workbook that has several. */
+  /** The expected header names, which select a text file's delimiter and a workbook's sheet. */
   aliases: ColumnAliases<string>;
 }
 
@@ -75,18 +75,24 @@ async function* readArchive(
       yield* readArchive(await buffer(readEntry(archive, entry)), options, true);
     } else {
       rejectOversizedEntries([entry], options.maxBytes);
-      yield* readDelimitedText(rejectUnsupportedFormats(readEntry(archive, entry)));
+      yield* readDelimitedText(
+        rejectUnsupportedFormats(readEntry(archive, entry)),
+        options.aliases,
+      );
     }
   } finally {
     archive.zipFile.close();
   }
 }
 
-function readPlainText(input: string | Buffer): AsyncGenerator<TableRow[]> {
+function readPlainText(
+  input: string | Buffer,
+  { aliases }: TableOptions,
+): AsyncGenerator<TableRow[]> {
   const bytes = Buffer.isBuffer(input)
     ? Readable.from(splitBuffer(input))
     : createReadStream(input, { highWaterMark: CHUNK_BYTES });
-  return readDelimitedText(rejectUnsupportedFormats(bytes));
+  return readDelimitedText(rejectUnsupportedFormats(bytes), aliases);
 }
 
 /**
@@ -103,7 +109,9 @@ export async function* readTable(
   }
   const isArchive = ZIP_SIGNATURE.test(await readSignature(input));
   let isEmpty = true;
-  for await (const rows of isArchive ? readArchive(input, options) : readPlainText(input)) {
+  for await (const rows of isArchive
+    ? readArchive(input, options)
+    : readPlainText(input, options)) {
     if (rows.length === 0) continue;
     isEmpty = false;
     yield rows;
