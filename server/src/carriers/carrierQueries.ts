@@ -19,6 +19,7 @@ interface CompanyColumns {
 
 type CarrierRow = Omit<Carrier, 'companyStatus'> & CompanyColumns;
 
+/** The subquery hides the array's length, so PostgreSQL plans the statement once per connection. */
 const FIND_CARRIERS_SQL = `
   SELECT id, nation, reg_number AS "regNumber", name, trading_name AS "tradingName", address,
     postcode, business_type AS "businessType", tier, activities,
@@ -32,7 +33,7 @@ const FIND_CARRIERS_SQL = `
     company_confirmation_statement_overdue AS "confirmationStatementOverdue",
     company_strike_off_proposed AS "strikeOffProposed",
     company_incorporation_date AS "incorporationDate", company_fetched_at AS "fetchedAt"
-  FROM unnest($1::text[]) WITH ORDINALITY AS requested (id, position)
+  FROM unnest((SELECT $1::text[])) WITH ORDINALITY AS requested (id, position)
   JOIN carrier_details USING (id)
   ORDER BY position`;
 

@@ -1,28 +1,48 @@
 import type { Queryable } from '../database/pool.ts';
-import { listSingleEdits } from './edits.ts';
+import { checkIsCorrectable, listSingleEdits } from './edits.ts';
 import { findKnownPrefixes, findWordFrequencies } from './lexicon.ts';
 import type { Phrase } from './nameMatches.ts';
 import { OMITTED_SPELLINGS, splitSearchWords } from './searchWords.ts';
 
 const MAX_CORRECTION_COUNT = 24;
 /** One misspelt word is promised; a second is corrected when the lexicon allows it. */
-const MAX_UNKNOWN_WORD_COUNT = 2;
+const MAX_SUSPECT_COUNT = 2;
 
-/** Returns the indexes of the words of each phrase that no name contains. */
-async function findUnknownIndexes(database: Queryable, phrases: Phrase[]): Promise<number[][]> {
+interface Diagnosis {
+  words: Phrase;
+  suspectIndexes: number[];
+  /** True if no name contains the suspects, so that every one of them must be replaced. */
+  areUnknown: boolean;
+}
+
+/** Suspects the unknown words. If there are none, an error has made a real word, likely a rare one. */
+async function diagnosePhrases(database: Queryable, phrases: Phrase[]): Promise<Diagnosis[]> {
+  const lastWords = phrases.flatMap((words) => words.slice(-1));
   const [frequencies, knownPrefixes] = await Promise.all([
     findWordFrequencies(database, phrases.flat()),
-    findKnownPrefixes(
-      database,
-      phrases.flatMap((words) => words.slice(-1)),
-    ),
+    findKnownPrefixes(database, lastWords),
   ]);
-  return phrases.map((words) =>
-    words.flatMap((word, index) => {
-      const isKnown = index === words.length - 1 ? knownPrefixes.has(word) : frequencies.has(word);
-      return isKnown ? [] : [index];
-    }),
-  );
+  return phrases.map((words) => {
+    const entries = words.map((word, index) => ({
+      index,
+      frequency: frequencies.get(word) ?? 0,
+      isKnown:
+        word.length === 1 ||
+        (index === words.length - 1 ? knownPrefixes.has(word) : frequencies.has(word)),
+    }));
+    const unknownIndexes = entries.filter((entry) => !entry.isKnown).map((entry) => entry.index);
+    if (unknownIndexes.length > MAX_SUSPECT_COUNT) {
+      return { words, suspectIndexes: [], areUnknown: false };
+    }
+    if (unknownIndexes.length > 0)
+      return { words, suspectIndexes: unknownIndexes, areUnknown: true };
+    const rarestIndexes = entries
+      .filter((entry) => checkIsCorrectable(words[entry.index] ?? ''))
+      .sort((left, right) => left.frequency - right.frequency)
+      .slice(0, MAX_SUSPECT_COUNT)
+      .map((entry) => entry.index);
+    return { words, suspectIndexes: rarestIndexes, areUnknown: false };
+  });
 }
 
 /** Maps each of `words` to its known spellings one edit away, most frequent first. */
@@ -52,9 +72,8 @@ async function findReplacements(
   );
 }
 
-function replaceWords(
-  words: Phrase,
-  unknownIndexes: number[],
+function replaceSuspects(
+  { words, suspectIndexes, areUnknown }: Diagnosis,
   replacements: Map<string, string[]>,
 ): Phrase[] {
   const replaceAt = (phrase: Phrase, index: number, maxCount: number): Phrase[] =>
@@ -62,13 +81,12 @@ function replaceWords(
       .slice(0, maxCount)
       .map((replacement) => phrase.with(index, replacement));
 
-  // When every word is known, the typing error has produced another real word, in any position.
-  if (unknownIndexes.length === 0) {
-    const countPerWord = Math.ceil(MAX_CORRECTION_COUNT / words.length);
-    return words.flatMap((_word, index) => replaceAt(words, index, countPerWord));
+  if (!areUnknown) {
+    const countPerWord = MAX_CORRECTION_COUNT / suspectIndexes.length;
+    return suspectIndexes.flatMap((index) => replaceAt(words, index, countPerWord));
   }
-  const countPerWord = Math.round(MAX_CORRECTION_COUNT ** (1 / unknownIndexes.length));
-  return unknownIndexes.reduce(
+  const countPerWord = Math.round(MAX_CORRECTION_COUNT ** (1 / suspectIndexes.length));
+  return suspectIndexes.reduce(
     (phrases, index) => phrases.flatMap((phrase) => replaceAt(phrase, index, countPerWord)),
     [words],
   );
@@ -76,19 +94,13 @@ function replaceWords(
 
 /** Returns, for each phrase, the phrases that correct a typing error in it, likeliest first. */
 export async function listCorrections(database: Queryable, phrases: Phrase[]): Promise<Phrase[][]> {
-  const unknownIndexLists = await findUnknownIndexes(database, phrases);
-  const suspectWords = phrases.flatMap((words, phraseIndex) => {
-    const unknownWords = words.filter((_word, index) =>
-      unknownIndexLists[phraseIndex]?.includes(index),
-    );
-    if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return [];
-    return unknownWords.length > 0 ? unknownWords : words;
-  });
+  const diagnoses = await diagnosePhrases(database, phrases);
+  const suspectWords = diagnoses.flatMap(({ words, suspectIndexes }) =>
+    words.filter((_word, index) => suspectIndexes.includes(index)),
+  );
   const lastWords = new Set(phrases.flatMap((words) => words.slice(-1)));
   const replacements = await findReplacements(database, [...new Set(suspectWords)], lastWords);
-  return phrases.map((words, phraseIndex) =>
-    replaceWords(words, unknownIndexLists[phraseIndex] ?? [], replacements).map((correction) =>
-      splitSearchWords(correction.join(' ')),
-    ),
+  return diagnoses.map((diagnosis) =>
+    replaceSuspects(diagnosis, replacements).map((words) => splitSearchWords(words.join(' '))),
   );
 }

@@ -1,14 +1,13 @@
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
-const MIN_WORD_LENGTH = 3;
-const MAX_WORD_LENGTH = 24;
 
-/**
- * Returns every spelling one deletion, transposition, substitution or insertion from `word`.
- * A word that holds a digit has none, because another digit is usually another firm.
- */
+/** Initials and digits are never corrected, because another one is usually another firm. */
+export function checkIsCorrectable(word: string): boolean {
+  return /^[a-z]{3,24}$/.test(word);
+}
+
+/** Returns every spelling one deletion, transposition, substitution or insertion from `word`. */
 export function listSingleEdits(word: string): string[] {
-  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) return [];
-  if (!/^[a-z]+$/.test(word)) return [];
+  if (!checkIsCorrectable(word)) return [];
   const edits = new Set<string>();
   for (let index = 0; index <= word.length; index += 1) {
     const head = word.slice(0, index);

@@ -65,17 +65,21 @@ interface MatchRow {
 }
 
 function buildPhraseParameter(words: Phrase, index: number, scope: SearchScope): object {
-  const lastIndex = words.length - 1;
+  // The last word may be unfinished, and a single letter is an initial.
+  const terms = words.map((word, wordIndex) => ({
+    word,
+    isPrefix: wordIndex === words.length - 1 || /^[a-z]$/.test(word),
+  }));
   const key = words.join('');
   return {
     index,
     key,
     keyEnd: key + MAX_CHARACTER,
     // Words hold letters and digits only, so they contain no LIKE wildcard.
-    patterns: words.map((word, wordIndex) => `% ${word}${wordIndex === lastIndex ? '' : ' '}%`),
-    ranges: words.map((word, wordIndex) => ({
+    patterns: terms.map(({ word, isPrefix }) => (isPrefix ? `% ${word}%` : `% ${word} %`)),
+    ranges: terms.map(({ word, isPrefix }) => ({
       low: word,
-      high: wordIndex === lastIndex ? word + MAX_CHARACTER : word,
+      high: isPrefix ? word + MAX_CHARACTER : word,
     })),
     idPrefix: scope.nation ?? '',
     // A carrier can match twice, by its legal name and by its trading name.

@@ -27,6 +27,7 @@ test.each([
   ['an extra space inside the name', 'green way', 'Hollis Greenway Ltd'],
   ['"and" for "&"', 'hollis and sons', 'Hollis & Sons'],
   ['apostrophes', 'orourke haulage', 'O’Rourke Haulage'],
+  ['an omitted initial', 'j metals', 'J. B. Metals Ltd'],
   ['accents', 'ty gwyn', 'Tŷ Gwyn Ailgylchu Cyf'],
   ['the punctuation of initials', 'jb metals', 'J. B. Metals Ltd'],
 ])('a name search ignores %s', async (_difference, query, name) => {
