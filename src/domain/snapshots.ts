@@ -1,8 +1,14 @@
-import type { CheckSnapshot } from '../api/types';
+import type { Carrier, CheckSnapshot } from '../api/types';
 import { getSnapshotCompany, isFetchedLater } from './companies';
 
 /** `live` comes from GET /carriers/:id; `stored` from POST /snapshots, which makes no lookup. */
 export type SnapshotOrigin = 'live' | 'stored';
+
+/** A company match holds only while the holder's name and company number are unchanged. */
+function isSameHolder(previous: Carrier, incoming: Carrier): boolean {
+  const companyNumbers = new Set([previous.companyNumber, incoming.companyNumber].filter(Boolean));
+  return previous.name === incoming.name && companyNumbers.size <= 1;
+}
 
 /** The snapshot to keep when `incoming` arrives. It never loses what is known about the company. */
 export function mergeSnapshots(
@@ -10,8 +16,7 @@ export function mergeSnapshots(
   incoming: CheckSnapshot,
   origin: SnapshotOrigin,
 ): CheckSnapshot {
-  // A company match belongs to the holder's name.
-  if (previous?.carrier.name !== incoming.carrier.name) return incoming;
+  if (previous === null || !isSameHolder(previous.carrier, incoming.carrier)) return incoming;
   const previousCompany = getSnapshotCompany(previous);
   const incomingCompany = getSnapshotCompany(incoming);
   const isUnavailable = incoming.companyLookupStatus === 'unavailable';

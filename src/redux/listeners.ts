@@ -22,24 +22,22 @@ function hasChangedSinceRehydration(
 
 /** The reactions to state changes that apply with or without a screen. */
 export function createListeners(context: ThunkContext): Middleware {
-  const { middleware, startListening } = createListenerMiddleware<
-    RootState,
-    AppDispatch,
-    ThunkContext
-  >({ extra: context });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkContext>({
+    extra: context,
+  });
 
-  startListening({
+  listeners.startListening({
     predicate: (_action, state, previousState) =>
       selectIsStorageReady(state) && hasStoredStateChanged(state, previousState),
     effect: (_action, { dispatch }) => void dispatch(flushStorage()),
   });
 
-  startListening({
+  listeners.startListening({
     predicate: hasChangedSinceRehydration(selectDeviceUpdate),
     effect: (_action, { dispatch }) => void dispatch(syncDevice()),
   });
 
-  startListening({
+  listeners.startListening({
     predicate: hasChangedSinceRehydration(selectIsPro),
     effect: async (_action, { dispatch, getState }) => {
       void dispatch(refreshPushRegistration());
@@ -47,12 +45,12 @@ export function createListeners(context: ThunkContext): Middleware {
     },
   });
 
-  startListening({
+  listeners.startListening({
     actionCreator: storageProblemOccurred,
     effect: (_action, { dispatch }) => dispatch(trackEvent('storage_failed')),
   });
 
-  startListening({
+  listeners.startListening({
     predicate: (action) =>
       isRejectedWithValue(action) && !api.endpoints.recordEvents.matchRejected(action),
     effect: (action, { dispatch }) => {
@@ -61,5 +59,5 @@ export function createListeners(context: ThunkContext): Middleware {
     },
   });
 
-  return middleware;
+  return listeners.middleware;
 }

@@ -41,6 +41,8 @@ export function createAppStore(services: Services): AppStore {
       })
         .prepend(createListeners(context))
         .concat(api.middleware),
+    // The default waits for an animation frame, and the background task draws none.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   store.dispatch(todayChanged(getLondonDate(services.clock.now())));
   return store;

@@ -15,9 +15,13 @@ import type { Finding, SignalContext, SignalResult } from './types';
 /** An older status, such as one from the monthly file, is shown with its date. */
 const MAX_UNDATED_STATUS_AGE_DAYS = 7;
 
+function describeDifferingName(carrier: Carrier, company: CompanyStatus): string | false {
+  return company.nameDiffers && describeNameDifference(carrier.name, company.name);
+}
+
 function listFindings(carrier: Carrier, company: CompanyStatus): Finding[] {
   const { status, nameDiffers } = company;
-  const nameDifference = nameDiffers && describeNameDifference(carrier.name, company.name);
+  const nameDifference = describeDifferingName(carrier, company);
   const findings: Finding[] = [];
   if (status === 'dissolved') {
     const title = formatCompanyTitle('company dissolved', nameDiffers);
@@ -60,10 +64,6 @@ function listFindings(carrier: Carrier, company: CompanyStatus): Finding[] {
     });
   }
   return findings;
-}
-
-function describeDifferingName(carrier: Carrier, company: CompanyStatus): string | false {
-  return company.nameDiffers && describeNameDifference(carrier.name, company.name);
 }
 
 function assessMatched(carrier: Carrier, company: CompanyStatus, today: string): SignalResult {
