@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { join } from 'node:path';
 import { addCalendarDays, getToday } from '../../src/clock.ts';
 import { ingestSource } from '../../src/ingest/ingestSource.ts';
 import { NATIONS } from '../../src/ingest/schemas.ts';
@@ -19,42 +19,37 @@ const PUBLICATION_DAYS: Partial<Record<Nation, number[]>> = {
   NI: [-30, -25, -20, -14, -9, -4],
 };
 
-function buildFiles(
-  { firms, actions }: Fixtures,
-  today: string,
-  day: number,
-): Map<SourceId, string> {
-  const files = new Map<SourceId, string>();
-  for (const nation of NATIONS) {
-    const isPublicationDay = PUBLICATION_DAYS[nation]?.includes(day) ?? true;
-    if (isPublicationDay) files.set(nation, buildRegisterFile(firms, nation, today, day));
-  }
-  if (day === -HISTORY_DAY_COUNT || day === 0) {
-    files.set('enforcement', buildEnforcementFile(actions, today, day));
-  }
-  if (day === 0) files.set('companies', buildCompaniesFile(firms, today));
-  return files;
-}
-
-/** Ingests each day's files, which also stores its statistics, with the clock set to that day. */
-export async function loadHistory(services: Services, fixtures: Fixtures): Promise<void> {
-  const today = getToday(services.clock);
-  const directory = await mkdtemp(path.join(tmpdir(), 'kerbcheck-seed-'));
+/** Ingests `content` as the file that `source` published on the clock's date. */
+async function ingestFixture(services: Services, source: SourceId, content: string): Promise<void> {
+  const sourceDate = getToday(services.clock);
+  await recordFixtureFile(services.pool, createHash('sha256').update(content).digest('hex'));
+  const directory = await mkdtemp(join(tmpdir(), 'kerbcheck-seed-'));
   try {
-    for (let day = -HISTORY_DAY_COUNT; day <= 0; day += 1) {
-      const sourceDate = addCalendarDays(today, day);
-      const now = day === 0 ? services.clock.now() : new Date(`${sourceDate}T05:00:00Z`);
-      const dayServices = { ...services, clock: { now: () => now } };
-      for (const [source, content] of buildFiles(fixtures, today, day)) {
-        const filePath = path.join(directory, `${source}.csv`);
-        await writeFile(filePath, content);
-        await recordFixtureFile(services.pool, createHash('sha256').update(content).digest('hex'));
-        const report = await ingestSource(dayServices, { source, filePath, sourceDate });
-        const error = report.outcome === 'rejected' ? report.message : report.invalidRowMessages[0];
-        if (error) throw new Error(`Invalid ${source} fixture for ${sourceDate}: ${error}`);
-      }
-    }
+    const filePath = join(directory, `${source}.csv`);
+    await writeFile(filePath, content);
+    const report = await ingestSource(services, { source, filePath, sourceDate });
+    const error = report.outcome === 'rejected' ? report.message : report.invalidRowMessages[0];
+    if (error) throw new Error(`Invalid ${source} fixture for ${sourceDate}: ${error}`);
   } finally {
     await rm(directory, { recursive: true });
   }
+}
+
+/** Ingests each day's files, which also stores its statistics, with the clock set to that day. */
+export async function loadHistory(services: Services, { firms, actions }: Fixtures): Promise<void> {
+  const today = getToday(services.clock);
+  for (let day = -HISTORY_DAY_COUNT; day <= 0; day += 1) {
+    const now = day < 0 ? new Date(`${addCalendarDays(today, day)}T05:00Z`) : services.clock.now();
+    const dayServices = { ...services, clock: { now: () => now } };
+    const nations = NATIONS.filter((nation) => PUBLICATION_DAYS[nation]?.includes(day) ?? true);
+    await Promise.all(
+      nations.map((nation) =>
+        ingestFixture(dayServices, nation, buildRegisterFile(firms, nation, today, day)),
+      ),
+    );
+    if (day === -HISTORY_DAY_COUNT || day === 0) {
+      await ingestFixture(dayServices, 'enforcement', buildEnforcementFile(actions, today, day));
+    }
+  }
+  await ingestFixture(services, 'companies', buildCompaniesFile(firms, today));
 }
