@@ -1,4 +1,7 @@
 import pMemoize from 'p-memoize';
+import pg from 'pg';
+import { runInTransaction } from '../database/pool.ts';
+import type { Queryable } from '../database/pool.ts';
 import type { Services } from '../services.ts';
 import { buildLegalNameKey } from '../text/names.ts';
 import type { LookupResult } from './companiesHouseClient.ts';
@@ -15,6 +18,26 @@ import type { Holder } from './nameMatching.ts';
 export type CompanyServices = Pick<Services, 'pool' | 'clock' | 'companiesHouse'>;
 export type LookupOutcome = LookupResult<unknown>['outcome'];
 
+const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
+
+/** Returns false if an ingest holds the rows, which it can for longer than a user waits. */
+async function storeUnlessLocked(
+  pool: pg.Pool,
+  store: (database: Queryable) => Promise<void>,
+): Promise<boolean> {
+  try {
+    await runInTransaction(pool, async (client) => {
+      await client.query("SET LOCAL lock_timeout = '500ms'");
+      await store(client);
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_SQLSTATE)
+      return false;
+    throw error;
+  }
+}
+
 // Concurrent calls for one key share one run, from the read to the write. A call therefore either
 // joins that run or reads what it stored, and a burst makes one upstream request.
 
@@ -29,9 +52,13 @@ export const updateCompanyStatus = pMemoize(
     if (recentOutcome) return recentOutcome;
 
     const result = await companiesHouse.getProfile(companyNumber);
-    if (result.outcome === 'found') await storeCompany(pool, result.value, clock.now());
-    if (result.outcome === 'not_found') await storeMissingCompany(pool, companyNumber, clock.now());
-    return result.outcome;
+    if (result.outcome === 'unavailable') return result.outcome;
+    const isStored = await storeUnlessLocked(pool, (database) =>
+      result.outcome === 'found'
+        ? storeCompany(database, result.value, clock.now())
+        : storeMissingCompany(database, companyNumber, clock.now()),
+    );
+    return isStored ? result.outcome : 'unavailable';
   },
   { cache: false, cacheKey: ([, companyNumber]) => companyNumber },
 );
@@ -54,8 +81,10 @@ export const matchHolderByName = pMemoize(
     const result = await searchCompanyNumber(companiesHouse, holder.name, postcode);
     if (result.outcome === 'unavailable') return result;
     const companyNumber = result.outcome === 'found' ? result.value : null;
-    await storeMatches(pool, [{ ...matchKey, companyNumber }], clock.now());
-    return result;
+    const isStored = await storeUnlessLocked(pool, (database) =>
+      storeMatches(database, [{ ...matchKey, companyNumber }], clock.now()),
+    );
+    return isStored ? result : { outcome: 'unavailable' };
   },
   { cache: false, cacheKey: ([, holder]) => holder.id },
 );

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { findStoredLookups, lookUpCompany } from '../../src/companies/companyLookup.ts';
+import { runInTransaction } from '../../src/database/pool.ts';
 import { createCompaniesTestServer } from '../support/companiesHouse.ts';
 import { loadRegister } from '../support/registers.ts';
 import {
@@ -10,7 +11,7 @@ import {
   ROW_WITHOUT_NUMBER,
 } from './fixtures.ts';
 
-const { services, api, setTime, companiesHouse, getRequestCount } =
+const { services, pool, api, setTime, companiesHouse, getRequestCount } =
   await createCompaniesTestServer();
 const TWO_HOURS_LATER = '2027-01-11T11:00:00Z';
 
@@ -54,6 +55,23 @@ describe('a lookup by number', () => {
       companyLookupStatus: 'unavailable',
       company: null,
       lastKnownCompany: { status: 'dissolved' },
+    });
+  });
+
+  it('answers with the last known status while an ingest locks the company', async () => {
+    await loadRegister(services, 'ENG', [ROW_WITH_NUMBER]);
+    companiesHouse.setCompanies([COMPANY]);
+    await lookUpCarrier();
+    setTime(TWO_HOURS_LATER);
+
+    const lookup = await runInTransaction(pool, async (client) => {
+      await client.query('SELECT FROM companies FOR UPDATE');
+      return lookUpCarrier();
+    });
+
+    expect(lookup).toMatchObject({
+      companyLookupStatus: 'unavailable',
+      lastKnownCompany: { status: 'active' },
     });
   });
 
@@ -172,7 +190,7 @@ describe('a lookup by name and postcode', () => {
 
 describe('a stored lookup', () => {
   async function findStoredStatus() {
-    const lookups = await findStoredLookups(services.pool, [await getCarrier(services)]);
+    const lookups = await findStoredLookups(pool, [await getCarrier(services)]);
     return lookups.get(CARRIER_ID)?.companyLookupStatus;
   }
 
