@@ -11,6 +11,14 @@ type Instant = Date | string;
 const LONDON = 'Europe/London';
 const ISO_DATE_FORMAT = 'yyyy-MM-dd';
 
+// `formatInTimeZone` is an hour out for a time that the phone's own zone skips at a clock change.
+const londonTimeFormat = new Intl.DateTimeFormat('en-GB', {
+  timeZone: LONDON,
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
 export function getLondonDate(instant: Instant): string {
   return formatInTimeZone(instant, LONDON, ISO_DATE_FORMAT);
 }
@@ -51,7 +59,7 @@ export function formatRelativeDate(date: string, today: string): string {
 
 /** "06:10", in UK time. */
 export function formatTime(instant: Instant): string {
-  return formatInTimeZone(instant, LONDON, 'HH:mm');
+  return londonTimeFormat.format(new Date(instant));
 }
 
 /** "4 Mar 2029 at 06:10", in UK time. */
