@@ -3,7 +3,7 @@ import { parsePostcode } from '../text/postcodes.ts';
 import type { EnforcementType } from './schemas.ts';
 
 const TRAILING_POSTCODE =
-  /\b([A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2})[ .,]*(England|UK|United Kingdom)?[ .,]*$/i;
+  /\b([A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2})\W*(England|UK|United Kingdom)?\W*$/i;
 const POUNDS = /^(?:£|GBP)? ?(\d{1,12}|[1-9]\d{0,2}(?:[, ]\d{3}){1,3})(?:\.(\d\d?))?$/i;
 const NO_FINE_LABEL = /^(|n\/?a|none|null|-+|not published)$/i;
 

@@ -9,6 +9,7 @@ import type { ActionIdentity, DetailOffence } from './detailDocument.ts';
 /** The Agency answers rapid requests with 403. */
 const REQUEST_INTERVAL_MS = 2000;
 const REQUEST_TIMEOUT_MS = 15_000;
+const REFUSAL_STATUSES = [403, 429, 503];
 const DOWNLOAD_PATH = /\/downloads\/enforcement-action\/?$/;
 
 interface PendingAction extends ActionIdentity {
@@ -45,15 +46,18 @@ function buildDetailUrl(downloadUrl: string, actionNumber: string): URL {
   return url;
 }
 
-/** Returns null for an unknown action number. Throws if the Agency refuses or fails. */
+/**
+ * Throws if the Agency refuses or is unreachable. Any other failure returns null, so that one
+ * broken document does not block the actions after it in every run.
+ */
 async function fetchDocument(url: URL): Promise<unknown> {
   const response = await fetch(url, {
     headers: { Accept: 'application/json', 'User-Agent': 'Kerbcheck' },
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
-  if (response.ok) return response.json();
+  if (response.ok) return response.json().catch(() => null);
   await response.body?.cancel();
-  if (response.status === 404) return null;
+  if (!REFUSAL_STATUSES.includes(response.status)) return null;
   throw new Error(`HTTP ${response.status} for ${url.pathname}`);
 }
 
@@ -78,13 +82,13 @@ async function saveDetails(
 
 /**
  * Adds the type, offences and legislation of the Agency's JSON to each matched action that lacks
- * them. It stops at an abort or the first failed request, and the next run continues from there.
+ * them. It stops at an abort or the first refusal, and the next run continues from there.
  */
 export async function fetchEnforcementDetails(
   { config, logger, pool }: Pick<Services, 'config' | 'logger' | 'pool'>,
   { signal, intervalMs = REQUEST_INTERVAL_MS }: { signal?: AbortSignal; intervalMs?: number } = {},
 ): Promise<void> {
-  const { url } = await loadSourceSettings(config, 'enforcement');
+  const { url } = loadSourceSettings(config, 'enforcement');
   // A file that is served from anywhere else has no JSON beside it.
   if (url === null || !DOWNLOAD_PATH.test(new URL(url).pathname)) return;
 

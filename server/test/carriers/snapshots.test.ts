@@ -39,7 +39,7 @@ describe('GET /carriers/:id', () => {
     expect(snapshot.sourceDates).toEqual({ ENG: '2027-01-10', WAL: '2027-01-04' });
   });
 
-  it('reports a row that vanishes with a future expiry date as removed', async () => {
+  it('a row that vanishes with a future expiry date is removed', async () => {
     await loadRegister(services, 'ENG', [CARRIER, OTHER_CARRIER], { sourceDate: '2027-01-03' });
     await loadRegister(services, 'ENG', [OTHER_CARRIER], { sourceDate: '2027-01-10' });
 

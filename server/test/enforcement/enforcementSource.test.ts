@@ -98,7 +98,7 @@ describe('reading the file', () => {
 });
 
 describe('loading a later file', () => {
-  it('lets renumbered enforcement actions keep their ids', async () => {
+  it('renumbered enforcement actions keep their ids', async () => {
     await loadEnforcement(services, [ACTION, OTHER_ACTION]);
     const expected = await findActions();
 

@@ -153,6 +153,15 @@ describe('fetchEnforcementDetails', () => {
     expect(requestedNumbers).toEqual(['1', '1', '2']);
   });
 
+  it('continues after a document that fails', async () => {
+    await loadEnforcement(services, [ACTION, { ...ACTION, date: '2025-01-01' }]);
+    responses = { 1: 500 };
+
+    await fetchDetails();
+
+    expect(requestedNumbers).toEqual(['1', '2']);
+  });
+
   it('makes no request after an abort', async () => {
     await loadEnforcement(services, [ACTION]);
 

@@ -73,7 +73,7 @@ describe('matching by name', () => {
   });
 
   it.each([OTHER_ADDRESS, 'Mill Lane, Leeds'])(
-    'never shows a namesake at "%s" as convicted',
+    'a namesake is never shown as convicted: %s',
     async (address) => {
       await loadRegister(services, 'ENG', [CARRIER]);
       await loadEnforcement(services, [{ ...ACTION, address, type: 'Court Case' }]);
