@@ -13,7 +13,8 @@ import type { RowParser, SourceDefinition } from './sourceDefinition.ts';
 import type { SourceSettings } from './sourceSettings.ts';
 
 const MAX_TABLE_BYTES = 6 * 1024 ** 3;
-const MAX_WORKBOOK_BYTES = 256 * 1024 ** 2;
+/** Parsing a workbook takes about ten times its XML's size in memory. */
+const MAX_WORKBOOK_BYTES = 128 * 1024 ** 2;
 
 export interface StagingJob {
   filePath: string;

@@ -9,7 +9,9 @@ import { hasContent, TableError } from './table.ts';
 import type { TableRow } from './table.ts';
 
 const BYTES_PER_ALLOCATED_CELL = 8;
-const CELL_REFERENCE = /\sr\s*=\s*["']([^"'\d]*)(\d+)/g;
+const DAMAGED_WORKBOOK_MESSAGE = 'The XLSX file is damaged. Save it again, or as CSV.';
+const ROW_OR_CELL_TAG = /<(?:[^\s<>:]+:)?(row|c)\b([^<]*)/g;
+const REFERENCE_ATTRIBUTE = /\br\s*=\s*["']([A-Z]*)([^"']*)/;
 
 interface Sheet {
   name: string;
@@ -20,15 +22,27 @@ export function isWorkbook({ entries }: Archive): boolean {
   return entries.some((entry) => entry.fileName === 'xl/workbook.xml');
 }
 
-/** read-excel-file allocates the whole rectangle up to a sheet's furthest cell. */
+function parseColumnNumber(letters: string): number {
+  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+/**
+ * read-excel-file allocates the whole rectangle up to a sheet's furthest cell. A row or cell without
+ * a reference follows the previous one. Returns NaN if a reference is malformed.
+ */
 function countAllocatedCells(xml: string): number {
+  let rowNumber = 0;
+  let columnNumber = 0;
   let rowCount = 0;
   let columnCount = 1;
-  for (const [, letters = '', digits] of xml.matchAll(CELL_REFERENCE)) {
-    let columnNumber = 0;
-    for (const letter of letters) columnNumber = columnNumber * 26 + letter.charCodeAt(0) - 64;
+  for (const [, tagName, attributes = ''] of xml.matchAll(ROW_OR_CELL_TAG)) {
+    const [, letters, digits] = REFERENCE_ATTRIBUTE.exec(attributes) ?? [];
+    if (digits !== undefined) rowNumber = Number(digits);
+    else if (tagName === 'row') rowNumber += 1;
+    if (tagName === 'row') columnNumber = 0;
+    else columnNumber = letters ? parseColumnNumber(letters) : columnNumber + 1;
+    rowCount = Math.max(rowCount, rowNumber);
     columnCount = Math.max(columnCount, columnNumber);
-    rowCount = Math.max(rowCount, Number(digits));
   }
   return rowCount * columnCount;
 }
@@ -44,6 +58,7 @@ async function repackWithinLimit(archive: Archive, maxBytes: number): Promise<Bu
     files[entry.fileName] = content;
     cellCount += countAllocatedCells(content.toString());
   }
+  if (Number.isNaN(cellCount)) throw new TableError(DAMAGED_WORKBOOK_MESSAGE);
   const maxCellCount = Math.floor(maxBytes / BYTES_PER_ALLOCATED_CELL);
   if (cellCount > maxCellCount) {
     throw new TableError(`The workbook spans more than ${maxCellCount} cells. Save it as CSV.`);
@@ -67,7 +82,7 @@ async function parseSheets(workbook: Buffer): Promise<Sheet[]> {
         .filter(hasContent),
     }));
   } catch (cause) {
-    throw new TableError('The XLSX file is damaged. Save it again, or as CSV.', { cause });
+    throw new TableError(DAMAGED_WORKBOOK_MESSAGE, { cause });
   }
 }
 

@@ -18,13 +18,15 @@ export function hasContent({ cells }: TableRow): boolean {
   return cells.some((cell) => cell.trim() !== '');
 }
 
+const FULL_WIDTH_TEXT = /[\uFF01-\uFF5E]+/g;
 const IRREGULAR_SPACING = /[^ -~]| {2}/;
 
-/** Trims a cell, drops invisible characters and reduces each run of white space to one space. */
+/** Trims a cell, drops invisible characters, and normalises its spacing and Unicode form. */
 export function cleanCell(cell: string): string {
   if (!IRREGULAR_SPACING.test(cell)) return cell.trim();
   return cell
     .replace(/\p{Cf}/gu, '')
+    .replace(FULL_WIDTH_TEXT, (text) => text.normalize('NFKC'))
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .normalize()
     .trim();

@@ -34,3 +34,7 @@ test('reads a cell without invisible characters or irregular spacing', () => {
 
   expect(getCell(row, 0)).toBe('Acme Skips Ltd');
 });
+
+test('reads full-width letters and digits as ordinary ones', () => {
+  expect(getCell({ rowNumber: 1, cells: ['ＣＢＤＵ９００４１２'] }, 0)).toBe('CBDU900412');
+});

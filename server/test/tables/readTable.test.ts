@@ -155,9 +155,10 @@ describe('limits', () => {
     await expect(readRows(workbook)).rejects.toThrow('The limit is 1 MB');
   });
 
-  test('rejects a small workbook whose one cell is a billion cells from the first', async () => {
-    const workbook = buildWorkbook({ Data: '<row r="999999"><c r="XFD999999"><v>1</v></c></row>' });
-
-    await expect(readRows(workbook)).rejects.toThrow('spans more than');
+  test.each([
+    ['one distant cell', '<row r="999999"><c r="XFD999999"><v>1</v></c></row>'],
+    ['one wide row above many', `<row><c r="XFD1"><v>1</v></c></row>${'<row/>'.repeat(9999)}`],
+  ])('rejects a small workbook that spans too many cells with %s', async (_case, rowsXml) => {
+    await expect(readRows(buildWorkbook({ Data: rowsXml }))).rejects.toThrow('spans more than');
   });
 });
