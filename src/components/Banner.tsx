@@ -34,7 +34,7 @@ export function Banner({
     <View style={[styles.banner, { backgroundColor: colors[toneStyle.tint] }]}>
       <Icon name={icon ?? defaultIcon} color={toneStyle.color} />
       <View style={styles.content}>
-        <Column accessible aria-live="polite" gap="xxs">
+        <Column accessible aria-live="polite" gap="xxs" style={styles.text}>
           {title !== undefined && <AppText variant="smallStrong">{title}</AppText>}
           <AppText variant="small">{message}</AppText>
         </Column>
@@ -51,6 +51,15 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  content: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginLeft: -SPACING.sm, marginBottom: -SPACING.sm },
+  // The action sits beside the text, and wraps beneath it when the text would be too narrow.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  action: { marginLeft: -SPACING.sm, marginVertical: -SPACING.sm },
 });

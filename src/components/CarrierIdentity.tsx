@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { Carrier, SourceDate } from '../api/types';
 import { NATION_DETAILS } from '../domain/nations';
 import { describeSourceDate } from '../domain/sources';
-import { joinParts } from '../domain/text';
 import { AppText } from './AppText';
 import { PageHeading } from './PageHeading';
 import { RegistrationLine } from './RegistrationLine';
@@ -20,22 +19,22 @@ function formatAddress({ address, postcode }: Carrier): string | null {
 
 /** Everything to compare with the van and the paperwork. */
 export function CarrierIdentity({ carrier, sourceDate }: CarrierIdentityProps): ReactElement {
-  const description = joinParts([
-    carrier.tradingName && `Trading as ${carrier.tradingName}`,
-    formatAddress(carrier),
-  ]);
+  const address = formatAddress(carrier);
 
   return (
     <PageHeading title={carrier.name}>
-      {description !== '' && (
+      {carrier.tradingName !== null && (
+        <AppText variant="smallStrong">Trading as {carrier.tradingName}</AppText>
+      )}
+      {address !== null && (
         <AppText variant="small" color="textSecondary">
-          {description}
+          {address}
         </AppText>
       )}
       <RegistrationLine
         regNumber={carrier.regNumber}
         details={[
-          NATION_DETAILS[carrier.nation].name,
+          NATION_DETAILS[carrier.nation].shortName,
           sourceDate && describeSourceDate(sourceDate),
         ]}
       />

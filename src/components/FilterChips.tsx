@@ -56,7 +56,8 @@ const useStyles = createThemedStyles((colors) => ({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pressed: { opacity: PRESSED_OPACITY },
   chip: {
-    paddingHorizontal: SPACING.md,
+    // All four nations and "All" fit across 390 points.
+    paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

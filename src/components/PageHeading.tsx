@@ -3,14 +3,21 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Column } from './Column';
 
+/** A longer name at full size would push the headline off a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 44;
+
 /** Names the subject of a detail screen. Its children are the lines that identify it. */
 export function PageHeading({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
-    <Column gap="xs">
-      <AppText selectable role="heading" variant="title">
+    <Column gap="xxs">
+      <AppText
+        selectable
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      >
         {title}
       </AppText>
       {children}

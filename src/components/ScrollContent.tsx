@@ -12,7 +12,8 @@ export function ScrollContent({
   const scrollProps = useScrollProps(refreshOptions);
 
   return (
-    <ScrollView {...scrollProps}>
+    // Focusable, so that a hardware keyboard can scroll content that has no control.
+    <ScrollView tabIndex={0} {...scrollProps}>
       <Column>{children}</Column>
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -10,15 +11,18 @@ import { flushPromises } from './startStore';
 // Search waits for a real debounce timer, which a busy machine delays.
 configure({ asyncUtilTimeout: 10_000 });
 
+/** The tab navigator sets state 32 ms after it mounts, which must happen inside `act`. */
+const TAB_TRANSITION_MS = 40;
+
 const SEARCH_LABEL = 'Search by name, postcode or registration number';
 
 /** Launches the whole app on the Search tab. After `screen.unmount()`, a second call is a restart. */
 export async function renderApp(services: TestServices) {
   const runServices = { ...services };
   render(<App services={runServices} />);
-  // The first flush rehydrates and mounts the screens; the second completes their requests.
+  // The first wait rehydrates and mounts the screens; the second completes their requests.
   await flushPromises();
-  await flushPromises();
+  await act(() => setTimeout(TAB_TRANSITION_MS));
   return { store: getAppStore(runServices) };
 }
 

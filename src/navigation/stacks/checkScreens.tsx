@@ -10,7 +10,7 @@ import { RootStack } from '../RootStack';
 export function renderCheckScreens(): ReactElement {
   return (
     <RootStack.Group>
-      <RootStack.Screen name="Result" component={ResultScreen} />
+      <RootStack.Screen name="Result" component={ResultScreen} options={{ headerTitle: '' }} />
       <RootStack.Screen name="Company" component={CompanyScreen} />
       <RootStack.Screen name="Enforcement" component={EnforcementScreen} />
       <RootStack.Screen

@@ -32,13 +32,13 @@ function renderTimeline(snapshot: CheckSnapshot): ReactElement {
             date={history.observedSince}
             tone="neutral"
             title="History begins"
-            detail={describeObservationStart(history.observedSince)}
+            detail={null}
           />
         </View>
       </Card>
       <Footnote>
-        Each date is when the change first appeared in the register’s data. It may have happened
-        earlier.
+        {describeObservationStart(history.observedSince)} A change is dated by the first register
+        file that showed it.
       </Footnote>
     </ScrollContent>
   );

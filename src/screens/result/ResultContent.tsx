@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Carrier } from '../../api/types';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { CarrierIdentity } from '../../components/CarrierIdentity';
-import { Column } from '../../components/Column';
+import { Footnote } from '../../components/Footnote';
 import { HeadlineCard } from '../../components/HeadlineCard';
 import { ScrollContent } from '../../components/ScrollContent';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
@@ -16,6 +15,7 @@ import { HistorySummary } from './HistorySummary';
 import { RefreshStatus } from './RefreshStatus';
 import { RegulatorLinks } from './RegulatorLinks';
 import { ResultRecords } from './ResultRecords';
+import { SavedNote } from './SavedNote';
 import { SignalList } from './SignalList';
 import { SourceList } from './SourceList';
 import { SuccessorLink } from './SuccessorLink';
@@ -32,14 +32,7 @@ export function ResultContent({ check, query }: ResultContentProps): ReactElemen
 
   return (
     <ScrollContent {...refreshOptions}>
-      <Column gap="xxs">
-        <CarrierIdentity carrier={carrier} sourceDate={sourceDate} />
-        <AppText variant="small" color="textSecondary">
-          {snapshot
-            ? `Checked ${formatRelativeDateTime(snapshot.takenAt, today)}`
-            : 'Not fully checked yet'}
-        </AppText>
-      </Column>
+      <CarrierIdentity carrier={carrier} sourceDate={sourceDate} />
       <HeadlineCard headline={assessment.headline} />
       <RefreshStatus check={check} />
       {snapshot?.successor && <SuccessorLink successor={snapshot.successor} query={query} />}
@@ -50,6 +43,7 @@ export function ResultContent({ check, query }: ResultContentProps): ReactElemen
         isFetching={isRefreshing}
         onRecheck={recheck}
       />
+      {snapshot && <Footnote>Checked {formatRelativeDateTime(snapshot.takenAt, today)}</Footnote>}
       <ResultRecords carrier={carrier} snapshot={snapshot} query={query} />
       {snapshot && <HistorySummary snapshot={snapshot} />}
       <RegulatorLinks carrier={carrier} />

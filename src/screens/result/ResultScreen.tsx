@@ -1,9 +1,9 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useCarrierCheck } from '../../redux/checks/hooks';
+import { RecheckButton } from './RecheckButton';
 import { ResultActions } from './ResultActions';
 import { ResultContent } from './ResultContent';
 import { UnknownCarrier } from './UnknownCarrier';
@@ -11,19 +11,11 @@ import { UnknownCarrier } from './UnknownCarrier';
 export function ResultScreen({ route, navigation }: RootScreenProps<'Result'>): ReactElement {
   const { carrierId, carrier: row, query } = route.params;
   const check = useCarrierCheck(carrierId, row);
-  const { carrier, assessment, snapshot, isRefreshing, recheck } = check;
+  const { carrier, assessment, isRefreshing, recheck } = check;
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => (
-        <Button
-          variant="plain"
-          icon="refresh"
-          label="Re-check"
-          isLoading={isRefreshing}
-          onPress={recheck}
-        />
-      ),
+      headerRight: () => <RecheckButton isRefreshing={isRefreshing} onPress={recheck} />,
     });
   }, [navigation, isRefreshing, recheck]);
 
@@ -32,7 +24,7 @@ export function ResultScreen({ route, navigation }: RootScreenProps<'Result'>): 
       {carrier && assessment ? (
         <>
           <ResultContent check={{ ...check, carrier, assessment }} query={query} />
-          <ResultActions carrier={carrier} snapshot={snapshot} query={query} />
+          <ResultActions carrier={carrier} query={query} />
         </>
       ) : (
         <UnknownCarrier check={check} />

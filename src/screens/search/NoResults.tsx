@@ -34,7 +34,7 @@ export function NoResults({ query, nation, page, onClearNation }: NoResultsProps
       icon="search"
       tone="warning"
       title={EMPTY_SEARCH_MESSAGE}
-      message="Confirm with the regulator before you hand over waste."
+      message="Call the regulator or open its own register before you hand over waste."
     >
       {nation !== null && <Button label="Search all four nations" onPress={onClearNation} />}
       <RegulatorList nations={NATIONS} renderStatus={renderSearchStatus} />

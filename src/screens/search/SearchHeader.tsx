@@ -9,9 +9,14 @@ import { SearchField } from '../../components/SearchField';
 import { MAX_QUERY_LENGTH } from '../../domain/limits';
 import { SPACING } from '../../theme/metrics';
 
-/** In points at a font scale of 1. Below these, the full question and hint do not fit. */
+/** Sizes are in points, divided by the font scale. */
 const MIN_QUESTION_HEIGHT = 700;
-const MIN_FULL_HINT_WIDTH = 385;
+
+/** A placeholder cannot wrap, so a narrower screen gets a shorter one. */
+function getPlaceholder(width: number): string {
+  if (width >= 390) return 'Name, postcode or registration number';
+  return width >= 290 ? 'Name, postcode or number' : 'Name or number';
+}
 
 interface SearchHeaderProps {
   text: string;
@@ -41,11 +46,7 @@ export function SearchHeader({ text, onChangeText, onSubmit }: SearchHeaderProps
       )}
       <SearchField
         label="Search by name, postcode or registration number"
-        placeholder={
-          width / fontScale >= MIN_FULL_HINT_WIDTH
-            ? 'Name, postcode or registration number'
-            : 'Name, postcode or number'
-        }
+        placeholder={getPlaceholder(width / fontScale)}
         value={text}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={onChangeText}

@@ -56,7 +56,8 @@ export function SearchScreen(): ReactElement {
         />
       );
     }
-    if (page === null) {
+    // A number that differs by one digit is another firm, so its row must not stay while loading.
+    if (page === null || (status === 'loading' && page.queryType === 'number')) {
       return (
         <ScrollContent key="loading">
           <SlowNotice />

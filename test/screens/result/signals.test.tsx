@@ -9,9 +9,8 @@ it('identifies the carrier and the date of its register', async () => {
   await openResult(buildSnapshot({ carrier: buildCarrier({ tradingName: 'MV Skips' }) }));
 
   expect(screen.getByRole('heading', { name: 'Marlow Vale Skips Ltd' })).toBeOnTheScreen();
-  expect(
-    screen.getByText('Trading as MV Skips · Unit 4, Canal Way, Leeds, LS10 2RU'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Trading as MV Skips')).toBeOnTheScreen();
+  expect(screen.getByText('Unit 4, Canal Way, Leeds, LS10 2RU')).toBeOnTheScreen();
   expect(screen.getByText('CBDU900412 · England · Data as of 11 Jan 2027')).toBeOnTheScreen();
 });
 

@@ -68,6 +68,20 @@ describe('matches', () => {
     expect(screen.queryByText(ENGLISH_CARRIER.name)).not.toBeOnTheScreen();
   });
 
+  it('hides the previous number’s carrier while another number loads', async () => {
+    const backend = await renderSearch();
+    backend.setHandler('GET /search', () => ({
+      status: 200,
+      body: buildSearchPage({ queryType: 'number' }),
+    }));
+    await searchFor('CBDU900412');
+    backend.holdNextResponse('GET /search');
+
+    await searchFor('CBDU900413');
+
+    expect(screen.queryByText(ENGLISH_CARRIER.name)).not.toBeOnTheScreen();
+  });
+
   it('says when it shows near matches', async () => {
     const backend = await renderSearch();
     backend.setHandler('GET /search', () => ({
