@@ -1,24 +1,29 @@
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const MAX_WORD_LENGTH = 24;
 
 /** Initials and digits are never corrected, because another one is usually another firm. */
 export function checkIsCorrectable(word: string): boolean {
-  return /^[a-z]{3,24}$/.test(word);
+  return word.length <= MAX_WORD_LENGTH && /[a-z]{3}/.test(word);
 }
 
-/** Returns every spelling one deletion, transposition, substitution or insertion from `word`. */
+function listLetterEdits(letters: string): string[] {
+  const edits: string[] = [];
+  for (let index = 0; index <= letters.length; index += 1) {
+    const head = letters.slice(0, index);
+    const tail = letters.slice(index);
+    edits.push(head + tail.slice(1), head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of LETTERS) edits.push(head + letter + tail.slice(1), head + letter + tail);
+  }
+  return edits;
+}
+
+/** Returns every spelling in which one letter of `word` is deleted, moved, replaced or inserted. */
 export function listSingleEdits(word: string): string[] {
   if (!checkIsCorrectable(word)) return [];
-  const edits = new Set<string>();
-  for (let index = 0; index <= word.length; index += 1) {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    edits.add(head + tail.slice(1));
-    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of LETTERS) {
-      edits.add(head + letter + tail.slice(1));
-      edits.add(head + letter + tail);
-    }
-  }
-  edits.delete(word);
-  return [...edits];
+  const edits = [...word.matchAll(/[a-z]{3,}/g)].flatMap(({ 0: letters, index }) =>
+    listLetterEdits(letters).map(
+      (edit) => word.slice(0, index) + edit + word.slice(index + letters.length),
+    ),
+  );
+  return [...new Set(edits)].filter((edit) => edit !== word);
 }

@@ -109,3 +109,9 @@ test('pages list every match once', async () => {
   expect(pages.map((page) => page.hasMore)).toEqual([true, true, false]);
   expect(new Set(pages.flatMap((page) => page.names)).size).toBe(45);
 });
+
+test('a letter beside digits is corrected', async () => {
+  await loadRegister(services, 'ENG', buildRows(['365Clearance Ltd']));
+
+  expect((await search('365clerance')).names).toEqual(['365Clearance Ltd']);
+});
