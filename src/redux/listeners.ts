@@ -39,9 +39,10 @@ export function createListeners(context: ThunkContext): Middleware {
 
   listeners.startListening({
     predicate: hasChangedSinceRehydration(selectIsPro),
-    effect: async (_action, { dispatch, getState }) => {
-      void dispatch(refreshPushRegistration());
-      await context.services.backgroundTask.setEnabled(selectIsPro(getState()));
+    effect: async (_action, listenerApi) => {
+      const isPro = selectIsPro(listenerApi.getState());
+      void listenerApi.dispatch(refreshPushRegistration());
+      await context.services.backgroundTask.setEnabled(isPro);
     },
   });
 
