@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Carrier } from '../api/types';
 import type { PaywallReason } from '../domain/pro';
+import type { HandoverDetails } from '../domain/records';
 
 export type TabParamList = {
   Search: undefined;
@@ -23,19 +24,22 @@ type CheckParamList = {
 /** The routes of stacks/accountScreens.tsx. */
 type AccountParamList = {
   Alerts: undefined;
+  Note: { carrier: Carrier };
   Paywall: { reason: PaywallReason };
-  PdfPreview: { carrierId: string; query?: string };
   DataSources: undefined;
   Privacy: undefined;
 };
 
 /** The routes of stacks/evidenceScreens.tsx. */
 type EvidenceParamList = {
+  PdfPreview: { carrierId: string; query?: string };
   ImportList: undefined;
-  HandoverForm: { carrierId?: string; query?: string };
+  HandoverForm: Pick<HandoverDetails, 'subject' | 'query'>;
   Records: { carrierId?: string } | undefined;
   RecordDetail: { recordId: string };
+  RecordPdf: { recordId: string };
   AuditPack: undefined;
+  AuditPackPdf: undefined;
 };
 
 export type RootParamList = CheckParamList &
