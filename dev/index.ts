@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { runBackgroundRefresh } from '../src/redux/lifecycle';
@@ -9,6 +10,8 @@ import { createFakeBilling } from './billing.fake';
 import { createBrowserServices } from './browser/browserServices';
 import type { SharedFile } from './browser/documents';
 import type { DevControls } from './devControls';
+import { DevPanel } from './panel/DevPanel';
+import { createServerControls } from './panel/serverControls';
 import { createFakePush } from './push.fake';
 
 const API_PORT = 4000;
@@ -37,4 +40,7 @@ const controls: DevControls = {
 };
 globalThis.kerbcheckDev = controls;
 
-registerApp(services);
+const isPanelHidden = isBrowser && new URLSearchParams(window.location.search).has('hidePanel');
+const server = createServerControls(services.apiBaseUrl);
+
+registerApp(services, !isPanelHidden && createElement(DevPanel, { controls, server }));

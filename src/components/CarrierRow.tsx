@@ -20,6 +20,8 @@ interface CarrierRowProps extends Pick<
   chips: readonly Chip[];
   /** A line of small text beneath the chips. */
   footer?: string;
+  /** The user's own note. Result shows it whole. */
+  note?: string;
   onPress: (carrier: Carrier) => void;
 }
 
@@ -27,6 +29,7 @@ export const CarrierRow = memo(function CarrierRow({
   carrier,
   chips,
   footer,
+  note = '',
   onPress,
   ...accessibilityProps
 }: CarrierRowProps): ReactElement {
@@ -48,6 +51,11 @@ export const CarrierRow = memo(function CarrierRow({
           {footer !== undefined && (
             <AppText variant="caption" color="textSecondary">
               {footer}
+            </AppText>
+          )}
+          {note !== '' && (
+            <AppText variant="small" numberOfLines={2}>
+              <Icon name="create-outline" size={14} color="textSecondary" /> {note}
             </AppText>
           )}
         </Column>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { showToast } from '../../components/AppToast';
 import type { Tone } from '../../domain/tone';
@@ -64,9 +64,11 @@ export function usePurchase(onActivated?: () => void): Purchase {
 
   // During an operation the server can still refuse the store's token.
   const isActivated = isPro && activeOperation === null;
+  const wasActivated = useRef(isActivated);
   const handleActivated = useEffectEvent(() => onActivated?.());
   useEffect(() => {
-    if (isActivated) handleActivated();
+    if (isActivated && !wasActivated.current) handleActivated();
+    wasActivated.current = isActivated;
   }, [isActivated]);
 
   async function runOperation(

@@ -1,15 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useSavedRows } from '../../redux/saved/hooks';
+import { NoSavedCarriers } from './NoSavedCarriers';
+import { SavedList } from './SavedList';
+import { SavedTitle } from './SavedTitle';
 
 export function SavedScreen(): ReactElement {
+  const rows = useSavedRows();
+
   return (
     <Screen hasTopInset>
-      <ScrollContent>
-        <LargeTitle title="Saved" />
-      </ScrollContent>
+      {rows.length > 0 ? (
+        <SavedList rows={rows} />
+      ) : (
+        <ScrollContent>
+          <SavedTitle rows={rows} />
+          <NoSavedCarriers />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,118 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
+import { SearchField } from '../../components/SearchField';
+import { SectionHeader } from '../../components/SectionHeader';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useScrollProps } from '../../components/useScrollProps';
+import { filterSavedEntries, getSavedGroup, type SavedGroup } from '../../domain/savedList';
+import { useAppDispatch } from '../../redux/hooks';
+import { useSavedRefresh } from '../../redux/saved/hooks';
+import { refreshSavedCarriers } from '../../redux/saved/refresh';
+import type { SavedRow } from '../../redux/saved/selectors';
+import { SPACING } from '../../theme/metrics';
+import { ProEndedBanner } from '../paywall/ProEndedBanner';
+import { useProGate } from '../paywall/useProGate';
+import { EvidenceButtons } from './EvidenceButtons';
+import { FreePlanNotice } from './FreePlanNotice';
+import { listSavedItems, type SavedListItem } from './listItems';
+import { RecheckStatus } from './RecheckStatus';
+import { SavedCarrierRow } from './SavedCarrierRow';
+import { SavedTitle } from './SavedTitle';
+import { SummaryTiles } from './SummaryTiles';
+
+/** A shorter list is quicker to scan than to filter. */
+const MIN_FILTERABLE_COUNT = 8;
+
+function renderItem({ item }: ListRenderItemInfo<SavedListItem>): ReactElement {
+  return item.type === 'heading' ? (
+    <View style={styles.heading}>
+      <SectionHeader title={item.title} />
+    </View>
+  ) : (
+    <SavedCarrierRow row={item.row} isFirst={item.isFirst} isLast={item.isLast} />
+  );
+}
+
+export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { openPaywall } = useProGate();
+  const { isRefreshing } = useSavedRefresh();
+  const scrollProps = useScrollProps(usePullToRefresh(recheckAll, isRefreshing));
+  const [group, setGroup] = useState<SavedGroup | null>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const items = useMemo(() => {
+    const groupRows = rows.filter((row) => group === null || getSavedGroup(row) === group);
+    return listSavedItems(filterSavedEntries(groupRows, deferredQuery));
+  }, [rows, group, deferredQuery]);
+
+  function recheckAll(): void {
+    void dispatch(refreshSavedCarriers()).then((outcome) => {
+      if (outcome === 'pro_required') openPaywall('recheck', recheckAll);
+    });
+  }
+
+  function clearFilters(): void {
+    setGroup(null);
+    setQuery('');
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      // The default would keep a row in place and push a new problem above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Column>
+          <SavedTitle rows={rows} />
+          <ProEndedBanner />
+          <RecheckStatus onRetry={recheckAll} />
+          <SummaryTiles rows={rows} selectedGroup={group} onSelect={setGroup} />
+          <EvidenceButtons />
+          {(rows.length >= MIN_FILTERABLE_COUNT || query !== '') && (
+            <SearchField
+              label="Filter saved carriers"
+              placeholder="Filter by name, number or note"
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState icon="funnel-outline" title="No saved carrier matches">
+          <Button variant="secondary" label="Show all" onPress={clearFilters} />
+        </EmptyState>
+      }
+      ListFooterComponent={
+        <Column style={styles.footer}>
+          <Footnote>Swipe left to delete a carrier. Pull down to re-check them all.</Footnote>
+          <FreePlanNotice savedCount={rows.length} />
+          <Button
+            variant="plain"
+            icon="refresh"
+            label="Re-check all"
+            isLoading={isRefreshing}
+            onPress={recheckAll}
+          />
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: SPACING.sm },
+  footer: { paddingTop: SPACING.md },
+});

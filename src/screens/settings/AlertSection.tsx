@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { GroupedList } from '../../components/GroupedList';
+import { ListRow } from '../../components/ListRow';
+import { RowText } from '../../components/RowText';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { LEAD_DAY_OPTIONS } from '../../domain/limits';
+import { useAppDispatch } from '../../redux/hooks';
+import { useIsPro } from '../../redux/pro/hooks';
+import { useLeadDays } from '../../redux/settings/hooks';
+import { leadDaysChanged } from '../../redux/settings/slice';
+import { NotificationPrompt } from '../alerts/NotificationPrompt';
+import { useNotificationSettings } from '../alerts/useNotificationSettings';
+
+const PERMISSION_LABELS = { granted: 'On', denied: 'Off', undetermined: 'Not set up' };
+
+const LEAD_DAY_CHOICES = LEAD_DAY_OPTIONS.map((value) => ({ value, label: `${value} days` }));
+
+export function AlertSection(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isPro = useIsPro();
+  const leadDays = useLeadDays();
+  const { permission, changePermission } = useNotificationSettings();
+
+  return (
+    <>
+      <SectionHeader title="Alerts" trailing={isPro ? undefined : 'Sent with Pro'} />
+      {(isPro || permission === 'denied') && <NotificationPrompt />}
+      <GroupedList>
+        <ListRow
+          kind={permission === 'undetermined' ? 'navigation' : 'link'}
+          icon="notifications-outline"
+          title="Notifications"
+          value={PERMISSION_LABELS[permission]}
+          onPress={changePermission}
+        />
+      </GroupedList>
+      <Card>
+        <RowText
+          title="Warn me before expiry"
+          subtitle="A registration shows as expiring from this many days before its date."
+        />
+        <SegmentedControl
+          label="Warn me before expiry"
+          options={LEAD_DAY_CHOICES}
+          selectedValue={leadDays}
+          onSelect={(value) => dispatch(leadDaysChanged(value))}
+        />
+      </Card>
+    </>
+  );
+}
