@@ -5,7 +5,7 @@ import { waitForShutdownSignal } from './shutdownSignal.ts';
 
 await runCommand(async (services) => {
   const shutdownSignal = waitForShutdownSignal();
-  const sources = await listConfiguredSources(services.config);
+  const sources = listConfiguredSources(services.config);
   const runner = await startWorker(services);
   services.logger.info({ sources }, 'Worker started');
 

@@ -13,6 +13,7 @@ export const SCHEDULE = parseCronItems([
     options: {
       jobKey: 'start_daily_cycle',
       queueName: INGEST_QUEUE,
+      maxAttempts: MAX_ATTEMPT_COUNT,
       backfillPeriod: millisecondsInDay,
     },
   },
@@ -33,6 +34,7 @@ export const SCHEDULE = parseCronItems([
     options: {
       jobKey: 'start_monthly_cycle',
       queueName: INGEST_QUEUE,
+      maxAttempts: MAX_ATTEMPT_COUNT,
       backfillPeriod: 31 * millisecondsInDay,
     },
   },

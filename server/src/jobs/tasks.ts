@@ -48,7 +48,7 @@ export function createTaskList(services: Services): TaskList {
   return {
     async start_daily_cycle(_payload, helpers) {
       try {
-        const sources = await listConfiguredSources(config);
+        const sources = listConfiguredSources(config);
         await enqueueIngests(
           helpers,
           sources.filter((source) => source !== 'companies'),
@@ -60,7 +60,7 @@ export function createTaskList(services: Services): TaskList {
     },
 
     async start_monthly_cycle(_payload, helpers) {
-      const sources = await listConfiguredSources(config);
+      const sources = listConfiguredSources(config);
       if (sources.includes('companies')) await enqueueIngests(helpers, ['companies']);
     },
 

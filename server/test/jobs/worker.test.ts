@@ -1,9 +1,11 @@
 import type { Response } from 'express';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { buildCompaniesFile } from '../../dev/fixtures/companies.ts';
+import { startFakeCompaniesHouse } from '../../dev/fakeCompaniesHouse.ts';
+import { buildCompaniesFile, listFakeCompanies } from '../../dev/fixtures/companies.ts';
 import { NAMED_ACTIONS, NAMED_FIRMS } from '../../dev/fixtures/namedCases.ts';
 import { buildEnforcementFile, buildRegisterFile } from '../../dev/fixtures/sourceFiles.ts';
 import { createFakePushSender } from '../../dev/pushSender.fake.ts';
+import { createCompaniesHouseClient } from '../../src/companies/companiesHouseClient.ts';
 import type { Nation } from '../../src/ingest/schemas.ts';
 import { migrateJobQueue, startWorker } from '../../src/jobs/runner.ts';
 import { startEntry } from '../support/childProcess.ts';
@@ -161,6 +163,34 @@ test('the monthly cycle loads only the company file', async () => {
 
   expect(requestedSources).toEqual(['companies']);
   expect(await getOutcomes()).toMatchObject({ companies: 'applied' });
+});
+
+test('the cross-check finds a company that the company file omits', async () => {
+  const companiesHouse = await startFakeCompaniesHouse({
+    companies: listFakeCompanies([NAMED_FIRMS.dissolvedCompany], TODAY),
+  });
+  const defaultClient = services.companiesHouse;
+  onTestFinished(() => {
+    services.companiesHouse = defaultClient;
+    return companiesHouse.close();
+  });
+  services.companiesHouse = createCompaniesHouseClient({
+    ...services,
+    config: {
+      ...services.config,
+      companiesHouseBaseUrl: companiesHouse.url,
+      companiesHouseApiKey: 'key',
+    },
+  });
+  await loadRegister(services, 'ENG', [
+    { name: 'Tern Point Waste Ltd', companyNumber: '99000630' },
+  ]);
+
+  await startWorkersAfter(MONTHLY_OUTAGE);
+  await waitForJobs();
+
+  const { body } = await api.get('/search?q=Tern Point');
+  expect(body.results[0].companyStatus).toMatchObject({ status: 'dissolved' });
 });
 
 test('SIGTERM lets an ingest in progress finish before the worker exits', async () => {
