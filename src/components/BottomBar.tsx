@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +10,11 @@ import { createThemedStyles } from '../theme/useTheme';
 export function BottomBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Inside a tab, the tab bar already clears the home indicator.
+  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
       {children}
     </View>
   );

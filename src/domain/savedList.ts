@@ -29,9 +29,13 @@ export function getSavedChips({ assessment }: SavedEntry): Chip[] {
 }
 
 /** "412 days to expiry · Checked today at 06:10" */
-export function describeSavedEntry({ carrier, snapshot }: SavedEntry, today: string): string {
+export function describeSavedEntry(
+  { carrier, snapshot, assessment }: SavedEntry,
+  today: string,
+): string {
+  const hasExpiryChip = assessment.chips[0]?.tone === 'warning';
   return joinParts([
-    describeDaysToExpiry(carrier, today),
+    !hasExpiryChip && describeDaysToExpiry(carrier, today),
     snapshot ? `Checked ${formatRelativeDateTime(snapshot.takenAt, today)}` : 'Not checked yet',
     snapshot?.companyLookupStatus === 'unavailable' && 'Company status unavailable',
   ]);

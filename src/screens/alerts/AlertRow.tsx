@@ -47,6 +47,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
     <RowContainer onPress={openResult}>
       <View style={styles.icon}>
         <IconTile icon={ALERT_ICONS[alert.kind]} tone={tone} />
+        {!alert.read && <View style={styles.unreadDot} />}
       </View>
       <Column gap="xxs" style={styles.text}>
         <AppText variant="smallStrong" color={TONE_STYLES[tone].color}>
@@ -64,7 +65,6 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
           {joinParts([!alert.read && 'Unread', time])}
         </AppText>
       </Column>
-      {!alert.read && <View style={styles.unreadDot} />}
     </RowContainer>
   );
 }
@@ -73,10 +73,13 @@ const useStyles = createThemedStyles((colors) => ({
   icon: { alignSelf: 'flex-start' },
   text: { flex: 1 },
   unreadDot: {
-    alignSelf: 'flex-start',
-    width: 10,
-    height: 10,
-    marginTop: SPACING.xs,
+    position: 'absolute',
+    top: -SPACING.xs,
+    left: -SPACING.xs,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderColor: colors.surface,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
   },

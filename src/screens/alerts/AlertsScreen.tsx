@@ -3,10 +3,10 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getRetryableKind } from '../../api/failure';
-import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { FailureBanner } from '../../components/FailureBanner';
 import { GroupedItem } from '../../components/GroupedList';
+import { IconButton } from '../../components/IconButton';
 import { RequestFailure } from '../../components/RequestFailure';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
@@ -40,7 +40,9 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>): ReactEl
     navigation.setOptions({
       headerRight: () =>
         unreadIds.length > 0 && (
-          <Button
+          <IconButton
+            icon="checkmark-done"
+            color="accent"
             variant="plain"
             label="Mark all read"
             onPress={() => void dispatch(markAlertsRead(unreadIds))}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { SlowNotice } from '../../components/SlowNotice';
@@ -16,7 +17,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { usePlans, useProStatus } from '../../redux/pro/hooks';
 import { trackEvent } from '../../redux/usage/thunks';
 import type { PlanId } from '../../services/types';
-import { SPACING } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
@@ -39,16 +40,21 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
   const { status, plans, retry } = usePlans();
   const { activeOperation, notice, purchase, restore } = usePurchase(onClose);
   const [selectedId, setSelectedId] = useState<PlanId>('yearly');
+  const scrollView = useRef<ScrollView>(null);
   const plan = plans.find(({ id }) => id === selectedId) ?? plans[0];
 
   useFocusEffect(useCallback(() => dispatch(trackEvent('paywall_viewed')), [dispatch]));
 
   return (
     <Screen>
-      <ScrollView bounces={false}>
-        <PaywallHeader reason={reason} onClose={onClose} />
+      <ScrollView
+        ref={scrollView}
+        bounces={false}
+        onContentSizeChange={() => notice && scrollView.current?.scrollToEnd()}
+      >
+        <PaywallHeader reason={reason} />
         <Column style={styles.body}>
-          {proStatus.kind === 'ended' && (
+          {proStatus.kind === 'ended' && !notice && (
             <Banner message="Your Pro plan has ended. Your saved carriers are still here." />
           )}
           {status === 'loading' && <SlowNotice />}
@@ -57,11 +63,22 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
           {!plan && status !== 'loading' && (
             <StoreUnavailable onRetry={status === 'failed' ? retry : undefined} />
           )}
+          {notice && <Banner {...notice} />}
         </Column>
       </ScrollView>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      {onClose && (
+        <View style={[styles.closeButton, { top: insets.top + SPACING.md }]}>
+          <IconButton
+            icon="close"
+            label="Close"
+            variant="plain"
+            color="onBrand"
+            onPress={onClose}
+          />
+        </View>
+      )}
       <BottomBar>
-        {notice && <Banner {...notice} />}
         <View>
           {plan && (
             <Button
@@ -91,6 +108,12 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   body: { padding: SPACING.lg },
+  closeButton: {
+    position: 'absolute',
+    right: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.brand,
+  },
   // Keeps the light status bar icons readable once the header has scrolled away.
   statusBarBackground: {
     position: 'absolute',

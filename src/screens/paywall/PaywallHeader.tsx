@@ -6,7 +6,6 @@ import { BrandHeader } from '../../components/BrandHeader';
 import { BrandMark } from '../../components/BrandMark';
 import { Column } from '../../components/Column';
 import { Icon, type IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { PAYWALL_REASON_MESSAGES, type PaywallReason } from '../../domain/pro';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
@@ -17,12 +16,7 @@ const BENEFITS: { icon: IconName; label: string }[] = [
   { icon: 'stats-chart-outline', label: 'Register trends in Discover' },
 ];
 
-interface PaywallHeaderProps {
-  reason: PaywallReason;
-  onClose: (() => void) | undefined;
-}
-
-export function PaywallHeader({ reason, onClose }: PaywallHeaderProps): ReactElement {
+export function PaywallHeader({ reason }: { reason: PaywallReason }): ReactElement {
   return (
     <BrandHeader>
       <Column gap="sm">
@@ -31,15 +25,6 @@ export function PaywallHeader({ reason, onClose }: PaywallHeaderProps): ReactEle
           <AppText role="heading" variant="heading" color="onBrand" style={styles.label}>
             Kerbcheck Pro
           </AppText>
-          {onClose && (
-            <IconButton
-              icon="close"
-              label="Close"
-              variant="plain"
-              color="onBrand"
-              onPress={onClose}
-            />
-          )}
         </View>
         <AppText variant="display" color="onBrand">
           Know before a registration lapses
@@ -64,7 +49,7 @@ export function PaywallHeader({ reason, onClose }: PaywallHeaderProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titleRow: { minHeight: MIN_TOUCH_SIZE, marginRight: -SPACING.sm },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, marginRight: MIN_TOUCH_SIZE },
   label: { flex: 1 },
   benefits: { paddingBottom: SPACING.xs },
 });

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { showToast } from '../../components/AppToast';
 import type { Tone } from '../../domain/tone';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useIsPro } from '../../redux/pro/hooks';
 import { purchasePlan, restorePurchase } from '../../redux/pro/thunks';
 import { useServices } from '../../services/ServicesContext';
 import type { PlanId } from '../../services/types';
 
-export interface PurchaseNotice {
+interface PurchaseNotice {
   tone: Tone;
   title: string;
   message: string;
@@ -62,6 +62,11 @@ export function usePurchase(onActivated?: () => void): Purchase {
   const [activeOperation, setActiveOperation] = useState<Operation | null>(null);
   const [noticeKind, setNoticeKind] = useState<NoticeKind | null>(null);
 
+  // Read from the store, because a tab's Paywall is unmounted while the server checks the token.
+  const hasEntitlement = useAppSelector((state) => state.pro.entitlement !== null);
+  const isRefused = hasEntitlement && !isPro && activeOperation === null;
+  const shownKind = noticeKind ?? (isRefused ? 'refused' : null);
+
   // During an operation the server can still refuse the store's token.
   const isActivated = isPro && activeOperation === null;
   const wasActivated = useRef(isActivated);
@@ -89,7 +94,7 @@ export function usePurchase(onActivated?: () => void): Purchase {
 
   return {
     activeOperation,
-    notice: noticeKind && NOTICES[noticeKind],
+    notice: shownKind && NOTICES[shownKind],
     purchase: (planId) => void runOperation('purchase', () => dispatch(purchasePlan(planId))),
     restore: () =>
       void runOperation('restore', async () => {

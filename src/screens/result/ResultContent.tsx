@@ -44,6 +44,7 @@ export function ResultContent({ check, query }: ResultContentProps): ReactElemen
         onRecheck={recheck}
       />
       {snapshot && <Footnote>Checked {formatRelativeDateTime(snapshot.takenAt, today)}</Footnote>}
+      <SavedNote carrier={carrier} />
       <ResultRecords carrier={carrier} snapshot={snapshot} query={query} />
       {snapshot && <HistorySummary snapshot={snapshot} />}
       <RegulatorLinks carrier={carrier} />

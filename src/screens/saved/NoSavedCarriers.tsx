@@ -44,7 +44,7 @@ export function NoSavedCarriers(): ReactElement {
       <GroupedList>
         <ListRow
           icon="cloud-upload-outline"
-          title="Import a spreadsheet"
+          title="Import carriers"
           value={proLabel}
           onPress={() => runWithPro('import', () => navigation.navigate('ImportList'))}
         />

@@ -16,7 +16,8 @@ import { useNotificationSettings } from '../alerts/useNotificationSettings';
 
 const PERMISSION_LABELS = { granted: 'On', denied: 'Off', undetermined: 'Not set up' };
 
-const LEAD_DAY_CHOICES = LEAD_DAY_OPTIONS.map((value) => ({ value, label: `${value} days` }));
+const LEAD_DAYS_LABEL = 'Days of warning before expiry';
+const LEAD_DAY_CHOICES = LEAD_DAY_OPTIONS.map((value) => ({ value, label: String(value) }));
 
 export function AlertSection(): ReactElement {
   const dispatch = useAppDispatch();
@@ -39,11 +40,11 @@ export function AlertSection(): ReactElement {
       </GroupedList>
       <Card>
         <RowText
-          title="Warn me before expiry"
-          subtitle="A registration shows as expiring from this many days before its date."
+          title={LEAD_DAYS_LABEL}
+          subtitle={`A registration shows as expiring for its last ${leadDays} days.`}
         />
         <SegmentedControl
-          label="Warn me before expiry"
+          label={LEAD_DAYS_LABEL}
           options={LEAD_DAY_CHOICES}
           selectedValue={leadDays}
           onSelect={(value) => dispatch(leadDaysChanged(value))}
