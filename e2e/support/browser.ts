@@ -17,6 +17,7 @@ export interface InstallOptions {
   colorScheme?: 'light' | 'dark';
   /** Change it later with `page.context().setOffline()`. */
   isOffline?: boolean;
+  hasDevPanel?: boolean;
 }
 
 export interface Install {
@@ -56,7 +57,13 @@ function serveBuildFile(route: Route, buildDirectory: string): Promise<void> {
 export async function openNewInstall(
   browser: Browser,
   { buildDirectory }: Environment,
-  { viewport = PHONE_VIEWPORT, deviceScaleFactor, colorScheme, isOffline }: InstallOptions = {},
+  {
+    viewport = PHONE_VIEWPORT,
+    deviceScaleFactor,
+    colorScheme,
+    isOffline,
+    hasDevPanel,
+  }: InstallOptions = {},
 ): Promise<Install> {
   const context = await browser.newContext({
     viewport,
@@ -75,6 +82,6 @@ export async function openNewInstall(
   const page = await context.newPage();
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
-  await page.goto(APP_URL);
+  await page.goto(hasDevPanel ? APP_URL : `${APP_URL}/?hidePanel`);
   return { page, pageErrors };
 }
