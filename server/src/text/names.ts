@@ -16,7 +16,13 @@ const CANONICAL_WORDS = new Map([
   ['company', 'co'],
 ]);
 
+/** Each is reduced to its initials: "plc", "llp" or "cic". */
+const LEGAL_FORM_PHRASE =
+  /\b(?:public\s+limited\s+company|limited\s+liability\s+partnership|community\s+interest\s+company)\b/;
+
 function removeAccents(text: string): string {
+  // Most names are ASCII, and this function runs several times for each row of an ingest.
+  if (!/[^ -~]/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
@@ -28,9 +34,7 @@ function removeAccents(text: string): string {
 export function splitNameWords(name: string): string[] {
   const words = removeAccents(name.replace(/['’‘`´]/g, ''))
     .replaceAll('&', ' and ')
-    .replace(/\bpublic\s+limited\s+company\b/, 'plc')
-    .replace(/\blimited\s+liability\s+partnership\b/, 'llp')
-    .replace(/\bcommunity\s+interest\s+company\b/, 'cic')
+    .replace(LEGAL_FORM_PHRASE, (phrase) => phrase.replace(/(\w)\w*\s*/g, '$1'))
     .match(/[\p{L}\p{N}]+/gu);
   return words?.map((word) => CANONICAL_WORDS.get(word) ?? word) ?? [];
 }
