@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Carrier, SourceDate } from '../api/types';
+import { formatAddress } from '../domain/carriers';
 import { NATION_DETAILS } from '../domain/nations';
 import { describeSourceDate } from '../domain/sources';
 import { AppText } from './AppText';
@@ -10,11 +11,6 @@ import { RegistrationLine } from './RegistrationLine';
 interface CarrierIdentityProps {
   carrier: Carrier;
   sourceDate: SourceDate | null;
-}
-
-function formatAddress({ address, postcode }: Carrier): string | null {
-  if (address === null || postcode === null) return address ?? postcode;
-  return address.includes(postcode) ? address : `${address}, ${postcode}`;
 }
 
 /** Everything to compare with the van and the paperwork. */

@@ -1,4 +1,4 @@
-import type { Activity, BusinessType, Nation, Tier } from '../api/types';
+import type { Activity, BusinessType, Carrier, Nation, Tier } from '../api/types';
 import { capitalise, formatList } from './text';
 
 export const BUSINESS_TYPE_LABELS: Record<BusinessType, string> = {
@@ -34,4 +34,9 @@ export function getTierLabel(tier: Tier, nation: Nation): string {
 export function formatActivities(activities: readonly string[]): string {
   const names = ACTIVITIES.filter((activity) => activities.includes(activity));
   return names.length === 0 ? 'Not stated' : capitalise(formatList(names));
+}
+
+export function formatAddress({ address, postcode }: Carrier): string | null {
+  if (address === null || postcode === null) return address ?? postcode;
+  return address.includes(postcode) ? address : `${address}, ${postcode}`;
 }

@@ -1,7 +1,7 @@
 import type { Carrier, CheckSnapshot, LeadDays, Nation } from '../api/types';
-import { assessCarrier, type Assessment } from './assessment';
+import type { Assessment } from './assessment';
 import { getLondonDate } from './dates';
-import { removePossibleMatches } from './enforcement';
+import { createExportedCheck } from './reports/exportedCheck';
 import type { RegisterDates } from './sources';
 
 export interface CarrierSubject {
@@ -38,11 +38,5 @@ export interface HandoverRecord extends HandoverDetails {
 /** What the registers said on the day of the handover. Null for a search that found nothing. */
 export function assessRecord({ subject, recordedAt, leadDays }: HandoverRecord): Assessment | null {
   if (subject.kind !== 'carrier') return null;
-  const { carrier, snapshot } = subject;
-  return assessCarrier({
-    carrier,
-    snapshot: snapshot && removePossibleMatches(snapshot),
-    today: getLondonDate(recordedAt),
-    leadDays,
-  });
+  return createExportedCheck(subject, getLondonDate(recordedAt), leadDays).assessment;
 }

@@ -24,7 +24,7 @@ export function getSavedGroup({ assessment: { headline } }: SavedEntry): SavedGr
 }
 
 /** Without a check, the registration's green chip would read as the whole answer. */
-export function getSavedChips({ assessment }: SavedEntry): Chip[] {
+export function getSavedChips({ assessment }: Pick<SavedEntry, 'assessment'>): Chip[] {
   return assessment.headline.tone === 'neutral' ? NOT_CHECKED_CHIPS : assessment.chips;
 }
 

@@ -1,5 +1,6 @@
-import type { Nation, SearchPage, SourceDate, SourceId } from '../api/types';
-import { formatDate } from './dates';
+import type { CheckSnapshot, Nation, SearchPage, SourceDate, SourceId } from '../api/types';
+import { getSnapshotCompany } from './companies';
+import { formatDate, getLondonDate } from './dates';
 import { NATION_DETAILS, NATIONS } from './nations';
 import { formatList } from './text';
 
@@ -75,4 +76,44 @@ export function describeSearchedRegisters({ sourceDates }: RegisterDates): strin
   if (searchedNations.length === 0) return 'No register searched';
   if (searchedNations.length === NATIONS.length) return 'All four registers searched';
   return `${formatList(searchedNations.map((nation) => NATION_DETAILS[nation].shortName))} searched`;
+}
+
+export interface SourceLine {
+  label: string;
+  value: string;
+}
+
+/** All four registers, each with its date or as not searched. */
+export function listRegisterSources(dates: RegisterDates): SourceLine[] {
+  return NATIONS.map((nation) => {
+    const sourceDate = getSourceDate(dates, nation);
+    return {
+      label: SOURCE_DETAILS[nation].name,
+      value: sourceDate ? describeSourceDate(sourceDate) : 'Not searched',
+    };
+  });
+}
+
+export function usesEnvironmentAgencyData({ carrier, enforcement }: CheckSnapshot): boolean {
+  return carrier.nation === 'ENG' || enforcement.length > 0;
+}
+
+/** The sources behind one carrier's signals, with their dates. */
+export function listSnapshotSources(snapshot: CheckSnapshot): SourceLine[] {
+  const { nation } = snapshot.carrier;
+  const company = getSnapshotCompany(snapshot);
+  const sources: [string, SourceDate | null][] = [
+    [SOURCE_DETAILS[nation].name, getSourceDate(snapshot, nation)],
+    [
+      SOURCE_DETAILS.enforcement.name,
+      usesEnvironmentAgencyData(snapshot) ? snapshot.enforcementSourceDate : null,
+    ],
+    [
+      SOURCE_DETAILS.companies.publisher,
+      company && { date: getLondonDate(company.fetchedAt), kind: 'published' },
+    ],
+  ];
+  return sources.flatMap(([label, date]) =>
+    date ? { label, value: describeSourceDate(date) } : [],
+  );
 }

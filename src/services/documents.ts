@@ -3,14 +3,14 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { PAGE_MARGIN, PAGE_SIZE } from '../domain/reports/paper';
 import type { Documents } from './types';
 
-/** In points. The default paper is US Letter. */
-const A4_SIZE = { width: 595, height: 842 };
+const MARGINS = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
 
 export const documents: Documents = {
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE });
+    const { uri } = await printToFileAsync({ html, ...PAGE_SIZE, margins: MARGINS });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

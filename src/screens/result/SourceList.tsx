@@ -5,48 +5,24 @@ import { DetailRow } from '../../components/DetailRow';
 import { Footnote } from '../../components/Footnote';
 import { GroupedList } from '../../components/GroupedList';
 import { SectionHeader } from '../../components/SectionHeader';
-import { getSnapshotCompany } from '../../domain/companies';
-import { getLondonDate } from '../../domain/dates';
 import {
-  describeSourceDate,
   ENVIRONMENT_AGENCY_ATTRIBUTION,
-  getSourceDate,
   INDEPENDENCE_STATEMENT,
-  SOURCE_DETAILS,
+  listSnapshotSources,
+  usesEnvironmentAgencyData,
 } from '../../domain/sources';
 
 export function SourceList({ snapshot }: { snapshot: CheckSnapshot }): ReactElement {
-  const { nation } = snapshot.carrier;
-  const registerDate = getSourceDate(snapshot, nation);
-  const enforcementDate =
-    nation === 'ENG' || snapshot.enforcement.length > 0 ? snapshot.enforcementSourceDate : null;
-  const company = getSnapshotCompany(snapshot);
-
   return (
     <>
       <SectionHeader title="Sources" />
       <GroupedList>
-        {registerDate && (
-          <DetailRow label={SOURCE_DETAILS[nation].name} value={describeSourceDate(registerDate)} />
-        )}
-        {enforcementDate && (
-          <DetailRow
-            label={SOURCE_DETAILS.enforcement.name}
-            value={describeSourceDate(enforcementDate)}
-          />
-        )}
-        {company && (
-          <DetailRow
-            label={SOURCE_DETAILS.companies.publisher}
-            value={describeSourceDate({
-              date: getLondonDate(company.fetchedAt),
-              kind: 'published',
-            })}
-          />
-        )}
+        {listSnapshotSources(snapshot).map((source) => (
+          <DetailRow key={source.label} {...source} />
+        ))}
       </GroupedList>
       <Footnote>
-        {(nation === 'ENG' || enforcementDate) && `${ENVIRONMENT_AGENCY_ATTRIBUTION}. `}
+        {usesEnvironmentAgencyData(snapshot) && `${ENVIRONMENT_AGENCY_ATTRIBUTION}. `}
         {INDEPENDENCE_STATEMENT}
       </Footnote>
     </>
