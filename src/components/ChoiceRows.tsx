@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Switch } from 'react-native';
 
 import { useColors } from '../theme/useTheme';
@@ -22,12 +22,14 @@ interface RadioRowProps extends ChoiceRowProps {
   trailing?: ReactNode;
 }
 
+/** Its children are further lines beneath the title. */
 export function CheckboxRow({
   title,
   subtitle,
   isChecked,
   onChange,
-}: ToggleRowProps): ReactElement {
+  children,
+}: PropsWithChildren<ToggleRowProps>): ReactElement {
   return (
     <RowContainer role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
       <Icon
@@ -35,7 +37,9 @@ export function CheckboxRow({
         size={24}
         color={isChecked ? 'accent' : 'controlBorder'}
       />
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} subtitle={subtitle}>
+        {children}
+      </RowText>
     </RowContainer>
   );
 }

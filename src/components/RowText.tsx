@@ -1,18 +1,18 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { AppText } from './AppText';
 import { Column } from './Column';
 
-interface RowTextProps {
+interface RowTextProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
 }
 
 /** The title and subtitle of a row. It takes the width that the row's icons leave. */
-export function RowText({ title, subtitle, titleColor }: RowTextProps): ReactElement {
+export function RowText({ title, subtitle, titleColor, children }: RowTextProps): ReactElement {
   return (
     <Column gap="xxs" style={styles.text}>
       <AppText variant="bodyStrong" color={titleColor}>
@@ -23,6 +23,7 @@ export function RowText({ title, subtitle, titleColor }: RowTextProps): ReactEle
           {subtitle}
         </AppText>
       )}
+      {children}
     </Column>
   );
 }

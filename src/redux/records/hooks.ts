@@ -13,7 +13,7 @@ interface RecordFilter {
   recordId?: string;
 }
 
-interface RecordList {
+export interface RecordList {
   status: 'loading' | 'loaded' | 'failed';
   /** Newest first. */
   records: HandoverRecord[];

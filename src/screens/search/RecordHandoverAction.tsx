@@ -1,4 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
 import type { Nation, SearchPage } from '../../api/types';
+import { Button } from '../../components/Button';
 
 interface RecordHandoverActionProps {
   query: string;
@@ -8,6 +12,24 @@ interface RecordHandoverActionProps {
   page: SearchPage;
 }
 
-export function RecordHandoverAction(_props: RecordHandoverActionProps): null {
-  return null;
+export function RecordHandoverAction({
+  query,
+  nation,
+  page: { sourceDates, sourceDateKinds },
+}: RecordHandoverActionProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      variant="secondary"
+      icon="clipboard-outline"
+      label="Record a handover"
+      onPress={() =>
+        navigation.navigate('HandoverForm', {
+          subject: { kind: 'empty_search', nation, sourceDates, sourceDateKinds },
+          query,
+        })
+      }
+    />
+  );
 }

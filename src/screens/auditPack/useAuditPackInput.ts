@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import type { AuditPackInput } from '../../domain/reports/auditPack';
+import { useAppSelector } from '../../redux/hooks';
+import { useSavedRefresh, useSavedRows } from '../../redux/saved/hooks';
+import { useLeadDays } from '../../redux/settings/hooks';
+
+export function useAuditPackInput(): AuditPackInput {
+  const savedChecks = useSavedRows();
+  const unreadableIds = useAppSelector((state) => state.saved.unreadableIds);
+  const failedCount = useSavedRefresh().lastRefresh?.failedCount ?? 0;
+  const leadDays = useLeadDays();
+  return useMemo(
+    () => ({ savedChecks, unreadableIds, failedCount, leadDays }),
+    [savedChecks, unreadableIds, failedCount, leadDays],
+  );
+}

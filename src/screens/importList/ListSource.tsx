@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
+import { RowText } from '../../components/RowText';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SlowNotice } from '../../components/SlowNotice';
+import { TextField } from '../../components/TextField';
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../domain/limits';
+import { formatNumber } from '../../domain/text';
+import type { ListMatch } from './useListMatch';
+
+interface ListSourceProps {
+  match: ListMatch;
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function ListSource({ match, text, onChangeText }: ListSourceProps): ReactElement {
+  const { pendingSource, problem } = match;
+
+  return (
+    <>
+      <ScrollContent>
+        <AppText color="textSecondary">
+          Check all your contractors at once, in all four nations. You review the matches before
+          anything is saved.
+        </AppText>
+        <Card>
+          <RowText
+            title="From a spreadsheet"
+            subtitle="CSV or Excel (.xlsx), with your own headings or none. Each row needs a name or a registration number."
+          />
+          <Button
+            variant={text === '' ? 'primary' : 'secondary'}
+            icon="folder-open-outline"
+            label="Choose a file"
+            isLoading={pendingSource === 'file'}
+            isDisabled={pendingSource === 'text'}
+            onPress={match.matchFile}
+          />
+        </Card>
+        <TextField
+          multiline
+          label="Or paste a list"
+          placeholder="Name, number or postcode"
+          hint="One carrier on each line."
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={text}
+          onChangeText={onChangeText}
+        />
+        <Footnote>
+          Up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows and {MAX_IMPORT_MEGABYTES} MB. The list is
+          sent to Kerbcheck to be matched, and is not stored there.
+        </Footnote>
+      </ScrollContent>
+      <BottomBar>
+        {pendingSource !== null && <SlowNotice />}
+        {problem && (
+          <Banner
+            tone="danger"
+            title={problem.title}
+            message={problem.message}
+            action={problem.retry && { label: 'Retry', onPress: problem.retry }}
+          />
+        )}
+        <Button
+          label="Check pasted list"
+          isLoading={pendingSource === 'text'}
+          isDisabled={text.trim() === '' || pendingSource === 'file'}
+          onPress={() => match.matchText(text)}
+        />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { FilterChips } from '../../components/FilterChips';
+import { Footnote } from '../../components/Footnote';
+import { GroupedItem } from '../../components/GroupedList';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useScrollProps } from '../../components/useScrollProps';
+import {
+  describeUnsearchedNations,
+  REVIEW_GROUPS,
+  type ReviewGroup,
+  type ReviewRow,
+  type Selection,
+} from '../../domain/importReview';
+import type { RegisterDates } from '../../domain/sources';
+import { formatCount, formatNumber } from '../../domain/text';
+import { SPACING } from '../../theme/metrics';
+import { ReviewRowView } from './ReviewRowView';
+
+interface Section {
+  group: ReviewGroup;
+  rows: ReviewRow[];
+}
+
+type ListItem =
+  | ({ kind: 'header' } & Section)
+  | { kind: 'row'; row: ReviewRow; isFirst: boolean; isLast: boolean };
+
+interface ReviewListProps {
+  rows: ReviewRow[];
+  dates: RegisterDates;
+  selection: Selection;
+  onToggle: (rowNumber: number, carrierId: string) => void;
+  onChangeList: () => void;
+}
+
+function listSections(rows: ReviewRow[]): Section[] {
+  return (Object.keys(REVIEW_GROUPS) as ReviewGroup[])
+    .map((group) => ({ group, rows: rows.filter((row) => row.group === group) }))
+    .filter((section) => section.rows.length > 0);
+}
+
+function listItems({ group, rows }: Section): ListItem[] {
+  return [
+    { kind: 'header', group, rows },
+    ...rows.map((row, index): ListItem => ({
+      kind: 'row',
+      row,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+    })),
+  ];
+}
+
+export function ReviewList({
+  rows,
+  dates,
+  selection,
+  onToggle,
+  onChangeList,
+}: ReviewListProps): ReactElement {
+  const scrollProps = useScrollProps();
+  const [visibleGroup, setVisibleGroup] = useState<ReviewGroup | null>(null);
+  const sections = useMemo(() => listSections(rows), [rows]);
+  const items = useMemo(
+    () => sections.filter(({ group }) => group === (visibleGroup ?? group)).flatMap(listItems),
+    [sections, visibleGroup],
+  );
+  const unsearchedMessage = describeUnsearchedNations(dates);
+  const groupOptions = sections.map((section) => ({
+    value: section.group,
+    label: `${REVIEW_GROUPS[section.group].title} ${formatNumber(section.rows.length)}`,
+  }));
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item.kind === 'header') {
+      const { title, explanation } = REVIEW_GROUPS[item.group];
+      return (
+        <Column gap="xxs" style={styles.groupHeader}>
+          <SectionHeader title={title} trailing={formatCount(item.rows.length, 'row')} />
+          <Footnote>{explanation}</Footnote>
+        </Column>
+      );
+    }
+    return (
+      <GroupedItem isFirst={item.isFirst} isLast={item.isLast}>
+        <ReviewRowView
+          row={item.row}
+          dates={dates}
+          selectedIds={selection[item.row.rowNumber]}
+          onToggle={onToggle}
+        />
+      </GroupedItem>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={items}
+      keyExtractor={(item) => (item.kind === 'header' ? item.group : String(item.row.rowNumber))}
+      getItemType={(item) => (item.kind === 'header' ? item.kind : item.row.group)}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Column gap="xs">
+          <SectionHeader
+            title={`${formatCount(rows.length, 'row')} read`}
+            trailing={<Button variant="plain" label="Change list" onPress={onChangeList} />}
+          />
+          {unsearchedMessage !== null && <Banner tone="warning" message={unsearchedMessage} />}
+          {sections.length > 1 && (
+            <FilterChips
+              label="Show rows"
+              options={[{ value: null, label: 'All' }, ...groupOptions]}
+              selectedValue={visibleGroup}
+              onSelect={setVisibleGroup}
+            />
+          )}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  groupHeader: { paddingVertical: SPACING.sm },
+});
