@@ -1,9 +1,5 @@
 import { refreshSavedCarriers } from '../../src/redux/saved/refresh';
-import {
-  selectSavedIds,
-  selectSavedRows,
-  selectSavedToneCounts,
-} from '../../src/redux/saved/selectors';
+import { selectSavedIds, selectSavedRows } from '../../src/redux/saved/selectors';
 import {
   removeCarrier,
   saveCarriers,
@@ -73,13 +69,14 @@ describe('saving', () => {
     const services = createTestServices({ isOnline: false });
     const store = await startStore(services);
     await saveAndSync(store, [carrier]);
-    const countsOffline = selectSavedToneCounts(store.getState());
+    const getTone = () => selectSavedRows(store.getState())[0]?.assessment.headline.tone;
+    const offlineTone = getTone();
 
     services.network.setIsOnline(true);
     await flushPromises();
 
-    expect(countsOffline).toMatchObject({ neutral: 1, success: 0 });
-    expect(selectSavedToneCounts(store.getState())).toMatchObject({ neutral: 0, success: 1 });
+    expect(offlineTone).toBe('neutral');
+    expect(getTone()).toBe('success');
   });
 });
 

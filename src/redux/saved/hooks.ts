@@ -1,15 +1,10 @@
-import type { Tone } from '../../domain/tone';
 import { useAppSelector } from '../hooks';
 import type { SavedCarrier, SavedRefresh } from '../storage/schemas';
-import { selectSavedRows, selectSavedToneCounts, type SavedRow } from './selectors';
+import { selectSavedRows, type SavedRow } from './selectors';
 
 /** Worst first. A row is a new object only when its own data has changed. */
 export function useSavedRows(): SavedRow[] {
   return useAppSelector(selectSavedRows);
-}
-
-export function useSavedToneCounts(): Record<Tone, number> {
-  return useAppSelector(selectSavedToneCounts);
 }
 
 /** Undefined if the carrier is not saved. */

@@ -1,9 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { countBy, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 
 import type { Carrier, CheckSnapshot } from '../../api/types';
 import { assessCarrier, type Assessment } from '../../domain/assessment';
-import type { Tone } from '../../domain/tone';
 import type { Check, SavedCarrier } from '../storage/schemas';
 import type { RootState } from '../types';
 
@@ -47,18 +46,6 @@ export const selectSavedRows = createSelector(
         (row) => row.carrier.name.toLowerCase(),
       ],
     ),
-);
-
-/** The number of saved carriers with each headline tone. `neutral` means not yet checked. */
-export const selectSavedToneCounts = createSelector(
-  [selectSavedRows],
-  (rows): Record<Tone, number> => {
-    const counts: Partial<Record<Tone, number>> = countBy(
-      rows,
-      (row) => row.assessment.headline.tone,
-    );
-    return { danger: 0, warning: 0, neutral: 0, success: 0, ...counts };
-  },
 );
 
 export const selectSavedIds = createSelector([(state: RootState) => state.saved.byId], (byId) =>

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RadioRow } from '../../components/ChoiceRows';
 import { Column } from '../../components/Column';
+import { joinParts } from '../../domain/text';
 import type { Plan, PlanId } from '../../services/types';
 import { RADIUS } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
 import { describePlan, PLAN_DETAILS } from './plans';
+
+/** With larger text, a price beside the plan's name would break the name mid-word. */
+const MAX_INLINE_PRICE_FONT_SCALE = 1.3;
 
 interface PlanPickerProps {
   plans: Plan[];
@@ -17,21 +21,18 @@ interface PlanPickerProps {
 
 export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps): ReactElement {
   const styles = useStyles();
+  const isPriceInline = useWindowDimensions().fontScale <= MAX_INLINE_PRICE_FONT_SCALE;
 
   return (
     <Column role="radiogroup" aria-label="Plan" gap="sm">
       {plans.map((plan) => (
         <View key={plan.id} style={[styles.card, plan.id === selectedId && styles.selectedCard]}>
           <RadioRow
-            title={PLAN_DETAILS[plan.id].name}
+            title={joinParts([PLAN_DETAILS[plan.id].name, !isPriceInline && plan.price])}
             subtitle={describePlan(plan)}
             isChecked={plan.id === selectedId}
             onSelect={() => onSelect(plan.id)}
-            trailing={
-              <AppText variant="heading" maxFontSizeMultiplier={1.3}>
-                {plan.price}
-              </AppText>
-            }
+            trailing={isPriceInline && <AppText variant="heading">{plan.price}</AppText>}
           />
         </View>
       ))}
