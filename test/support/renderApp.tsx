@@ -14,6 +14,9 @@ configure({ asyncUtilTimeout: 10_000 });
 /** The tab navigator sets state 32 ms after it mounts, which must happen inside `act`. */
 const TAB_TRANSITION_MS = 40;
 
+/** A switch of tab animates for a frame before that timer starts. */
+const TAB_SWITCH_MS = TAB_TRANSITION_MS + 20;
+
 const SEARCH_LABEL = 'Search by name, postcode or registration number';
 
 /** Launches the whole app on the Search tab. After `screen.unmount()`, a second call is a restart. */
@@ -32,6 +35,7 @@ export async function navigateTo<RouteName extends keyof RootParamList>(
 ) {
   act(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
   await flushPromises();
+  if (name === 'Tabs') await act(() => setTimeout(TAB_SWITCH_MS));
 }
 
 export async function goBack() {
