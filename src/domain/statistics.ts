@@ -75,15 +75,13 @@ export function describeOverviewFigures({ today, nations }: StatsOverview): stri
   ]);
 }
 
-/** "England: every day · Wales: 8 days · N. Ireland: no data" */
+/** A register without daily files is in the totals of some days only. */
 export function describeTrendCoverage(days: readonly DailyCounts[]): string {
-  return joinParts(
-    NATIONS.map((nation) => {
-      const dayCount = days.filter((day) => day.newCountNations.includes(nation)).length;
-      const frequency = dayCount === days.length ? 'every day' : formatCount(dayCount, 'day');
-      return `${NATION_DETAILS[nation].shortName}: ${dayCount === 0 ? 'no data' : frequency}`;
-    }),
-  );
+  const dayCounts = NATIONS.map((nation) => {
+    const dayCount = days.filter((day) => day.newCountNations.includes(nation)).length;
+    return `${NATION_DETAILS[nation].name} ${dayCount === 0 ? 'none' : dayCount}`;
+  });
+  return `Each nation counts only on days with a new file: ${dayCounts.join(', ')}.`;
 }
 
 function summariseSeries(days: readonly DailyCounts[], key: 'newCount' | 'lapsedCount'): string {

@@ -33,7 +33,7 @@ export function TrendCard({ days }: { days: readonly DailyCounts[] }): ReactElem
     <ChartCard title={TITLE} trailing={<TrendLegend />}>
       <TrendChart days={days} />
       <AppText variant="caption" color="textSecondary">
-        A nation counts on the days it has a new file. {describeTrendCoverage(days)}
+        {describeTrendCoverage(days)}
       </AppText>
       <FigureTable name="daily figures" columnNames={['New', 'Lapsed']} rows={rows.reverse()} />
     </ChartCard>

@@ -15,7 +15,7 @@ const ROW_GAP = SPACING.md;
 /** Keeps a count that is small, but not zero, visible. */
 const MIN_BAR_LENGTH = 4;
 /** These cancel the room that the library leaves for its own axis labels. */
-const CHART_SHIFT = { shiftX: 0, shiftY: 0 };
+const CHART_SHIFT = { shiftX: -66, shiftY: -65 };
 
 /** Each bar lies beneath its label, which leaves the whole width for long names. */
 export function HorizontalBarChart({ figures }: { figures: readonly Figure[] }): ReactElement {
@@ -41,7 +41,7 @@ export function HorizontalBarChart({ figures }: { figures: readonly Figure[] }):
           height={rowHeight * figures.length}
           initialSpacing={labelHeight + BAR_MARGIN_TOP}
           spacing={rowHeight - BAR_THICKNESS}
-          endSpacing={0}
+          endSpacing={rowHeight}
           barWidth={BAR_THICKNESS}
           barBorderRadius={BAR_THICKNESS / 2}
           frontColor={colors.accent}

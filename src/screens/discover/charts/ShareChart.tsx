@@ -17,7 +17,7 @@ const MIN_LEGEND_WIDTH = 180;
 
 /** One for each business type. Blues and greys only, since the other hues mean a signal. */
 function listSliceColors({ accent, text, controlBorder, neutral }: Colors): string[] {
-  return [accent, `${accent}80`, text, controlBorder, `${accent}38`, neutral, `${neutral}4D`];
+  return [accent, `${accent}80`, text, `${accent}38`, neutral, controlBorder, `${neutral}4D`];
 }
 
 export function ShareChart({ figures }: { figures: readonly KnownFigure[] }): ReactElement {

@@ -40,7 +40,8 @@ export function TrendChart({ days }: { days: readonly DailyCounts[] }): ReactEle
   // Each range of known days is a line of its own, so a day without data is a gap.
   const dataSet = SERIES.flatMap(({ key, color, dashPattern }): DataSet[] => {
     const counts = days.map((day) => day[key]);
-    const data = counts.map((count) => ({ value: count ?? undefined }));
+    // The zeros are outside every range. The chart would extrapolate a missing value below the axis.
+    const data = counts.map((count) => ({ value: count ?? 0 }));
     return findKnownRanges(counts).map((range) => ({
       ...range,
       data,

@@ -38,6 +38,7 @@ export function useAxes(counts: readonly (number | null)[]): Axes {
       formatYLabel: (label: string) => formatNumber(Number(label)),
       yAxisLabelWidth: labelWidth,
       yAxisTextStyle: { ...TEXT_STYLES.caption, color: colors.textSecondary },
+      yAxisLabelContainerStyle: { justifyContent: 'flex-end', paddingRight: SPACING.xs },
       yAxisThickness: 0,
       xAxisColor: colors.controlBorder,
       xAxisLabelsHeight: 0,
