@@ -91,6 +91,7 @@ export const companiesSource: SourceDefinition<BulkField, StagingColumn> = {
     'accountsDueDate',
     'confirmationStatementDueDate',
   ],
+  maxBytes: 6 * 1024 ** 3,
   stagingColumns: STAGING_COLUMNS,
   async createRowParser(context) {
     return createBulkRowParser(context, await findMatchKeys(context.database));

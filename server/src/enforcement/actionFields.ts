@@ -1,4 +1,3 @@
-import { InvalidValueError } from '../ingest/rejections.ts';
 import { parsePostcode } from '../text/postcodes.ts';
 import type { EnforcementType } from './schemas.ts';
 
@@ -24,9 +23,9 @@ export function extractPostcode(address: string): string | null {
 }
 
 /** Converts pounds to pence. Returns null, never 0, for a fine that is not published. */
-export function parseFinePence(text: string): number | null {
+export function parseFinePence(text: string): number | null | 'unreadable' {
   if (NO_FINE_LABEL.test(text)) return null;
   const [, pounds, pence = ''] = POUNDS.exec(text) ?? [];
-  if (!pounds) throw new InvalidValueError('fine', text, 'pounds, such as 1250.50 or £1,250.50');
+  if (!pounds) return 'unreadable';
   return Number(pounds.replace(/\D/g, '') + pence.padEnd(2, '0'));
 }

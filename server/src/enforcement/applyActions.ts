@@ -23,7 +23,10 @@ const FILE_COLUMNS = [
 const STORED_COLUMNS = FILE_COLUMNS.map((column) => `actions.${column}`).join(', ');
 const MERGED_COLUMNS = FILE_COLUMNS.map((column) => `merged.${column}`).join(', ');
 
-/** Rows that share an id are one action. A fine repeated for the same offence counts once. */
+/**
+ * Rows that share an id are one action. A fine repeated for the same offence counts once, and an
+ * unreadable one makes the total unknown.
+ */
 const MERGE_ROWS_SQL = `
   CREATE TEMPORARY TABLE merged_actions ON COMMIT DROP AS
   SELECT id, min(offender_name) AS offender_name, min(name_key) AS name_key,
@@ -32,7 +35,8 @@ const MERGE_ROWS_SQL = `
     max(type) AS type,
     array_remove(array_agg(DISTINCT offence), NULL) AS offences,
     array_remove(array_agg(DISTINCT legislation), NULL) AS legislation,
-    sum(fine_gbp_pence) FILTER (WHERE repeat_number = 1)::bigint AS fine_gbp_pence,
+    CASE WHEN NOT bool_or(is_fine_unreadable)
+      THEN sum(fine_gbp_pence) FILTER (WHERE repeat_number = 1)::bigint END AS fine_gbp_pence,
     string_agg(DISTINCT agency_function, ', ') AS agency_function,
     array_remove(array_agg(DISTINCT action_number), NULL) AS action_numbers
   FROM (

@@ -1,6 +1,12 @@
 import { createHash } from 'node:crypto';
+import {
+  COMPLETE_COMPANY_NAME,
+  COMPLETE_COMPANY_NUMBER,
+  COMPLETE_DATE,
+} from '../ingest/incompleteValues.ts';
 import { InvalidValueError } from '../ingest/rejections.ts';
 import type {
+  IgnoredValueReporter,
   IngestContext,
   SourceDefinition,
   SourceRow,
@@ -43,6 +49,7 @@ const STAGING_COLUMNS = {
   offence: 'text',
   legislation: 'text',
   fine_gbp_pence: 'bigint',
+  is_fine_unreadable: 'boolean',
   agency_function: 'text',
 };
 type Column = keyof typeof STAGING_COLUMNS;
@@ -62,6 +69,7 @@ function buildOffenderKey(offender: string): string | null {
 function parseActionRow(
   row: SourceRow<Field>,
   { parseDate, today }: IngestContext,
+  reportIgnoredValue: IgnoredValueReporter,
 ): Record<Column, StagingValue> {
   const { offender, address } = row;
   if (offender === '' || offender.length > MAX_OFFENDER_LENGTH) {
@@ -70,6 +78,13 @@ function parseActionRow(
   const date = parseDate('date', row.date);
   if (date === null || date > today) {
     throw new InvalidValueError('date', row.date, `a date no later than today, ${today}`);
+  }
+  const fine = parseFinePence(row.fine);
+  // The row stays, because without it a convicted firm would read "None found".
+  if (fine === 'unreadable') {
+    reportIgnoredValue(
+      new InvalidValueError('fine', row.fine, 'pounds, such as 1250.50 or £1,250.50'),
+    );
   }
   return {
     id: buildActionId(offender, date, address),
@@ -83,7 +98,8 @@ function parseActionRow(
     type: parseActionType(row.type),
     offence: row.offence || null,
     legislation: row.legislation || null,
-    fine_gbp_pence: parseFinePence(row.fine),
+    fine_gbp_pence: fine === 'unreadable' ? null : fine,
+    is_fine_unreadable: fine === 'unreadable',
     agency_function: row.agencyFunction || null,
   };
 }
@@ -97,8 +113,16 @@ export const enforcementSource: SourceDefinition<Field, Column> = {
   aliases: ALIASES,
   // Without the address or type column, links and court cases would be downgraded unnoticed.
   requiredFields: ['offender', 'address', 'date', 'type'],
+  maxBytes: 256 * 1024 ** 2,
+  completeForms: {
+    offender: COMPLETE_COMPANY_NAME,
+    date: COMPLETE_DATE,
+    fine: /\.\d\d$/,
+    companyNumber: COMPLETE_COMPANY_NUMBER,
+  },
   stagingColumns: STAGING_COLUMNS,
-  createRowParser: (context) => (row) => parseActionRow(row, context),
+  createRowParser: (context) => (row, reportIgnoredValue) =>
+    parseActionRow(row, context, reportIgnoredValue),
   listInvalidRowKeys,
   applyStaging: applyActions,
 };

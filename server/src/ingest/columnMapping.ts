@@ -11,6 +11,8 @@ export interface ColumnMapping {
   headerRowNumber: number;
   /** The header name of each field, or null if the file lacks the column. */
   columnNames: Record<string, string | null>;
+  /** The field in the header's last column, if it is mapped. */
+  lastField: string | undefined;
   readFields: (row: TableRow) => SourceRow<string>;
   /** Throws if the row's cells do not line up with the header. */
   validateShape: (row: TableRow) => void;
@@ -105,6 +107,7 @@ export function createColumnMapping(
     columnNames: Object.fromEntries(
       columns.map(({ field, index }) => [field, getCell(header, index) || null]),
     ),
+    lastField: columns.find(({ index }) => index === header.cells.length - 1)?.field,
     readFields,
     validateShape: (row) => validateShape(header, minCellCount, row),
   };

@@ -114,6 +114,7 @@ export async function runIngestCommand(
 
   if (options.isDryRun) printMapping(report, output);
   printInvalidRows(report, output);
+  for (const message of report.ignoredValueMessages) output.error(`${message}. Value ignored.`);
   if (report.outcome === 'rejected') {
     output.error(`Rejected ${options.source}, and nothing changed. ${report.message}`);
     return 1;

@@ -33,7 +33,15 @@ export interface IngestOptions {
 type IngestOutcome = { outcome: 'applied' | 'dry_run' } | { outcome: 'rejected'; message: string };
 
 export type IngestReport = IngestOutcome &
-  Pick<IngestLog, 'sourceDate' | 'counts' | 'columnNames' | 'sampleRows' | 'invalidRowMessages'>;
+  Pick<
+    IngestLog,
+    | 'sourceDate'
+    | 'counts'
+    | 'columnNames'
+    | 'sampleRows'
+    | 'invalidRowMessages'
+    | 'ignoredValueMessages'
+  >;
 
 type IngestServices = Pick<Services, 'config' | 'clock' | 'logger' | 'pool'>;
 
@@ -79,8 +87,17 @@ async function fetchAndLoad(
 }
 
 function buildReport(outcome: IngestOutcome, log: IngestLog): IngestReport {
-  const { sourceDate, counts, columnNames, sampleRows, invalidRowMessages } = log;
-  return { ...outcome, sourceDate, counts, columnNames, sampleRows, invalidRowMessages };
+  const { sourceDate, counts, columnNames, sampleRows, invalidRowMessages, ignoredValueMessages } =
+    log;
+  return {
+    ...outcome,
+    sourceDate,
+    counts,
+    columnNames,
+    sampleRows,
+    invalidRowMessages,
+    ignoredValueMessages,
+  };
 }
 
 /**

@@ -7,12 +7,12 @@ import type { TableRow } from '../tables/table.ts';
 import { createColumnMapping, mergeAliases } from './columnMapping.ts';
 import type { ColumnMapping } from './columnMapping.ts';
 import { formatCopyValue } from './copyFormat.ts';
+import { omitIncompleteValue } from './incompleteValues.ts';
 import type { IngestLog } from './ingestLog.ts';
 import { InvalidValueError } from './rejections.ts';
-import type { RowParser, SourceDefinition } from './sourceDefinition.ts';
+import type { IgnoredValueReporter, RowParser, SourceDefinition } from './sourceDefinition.ts';
 import type { SourceSettings } from './sourceSettings.ts';
 
-const MAX_TABLE_BYTES = 6 * 1024 ** 3;
 /** Parsing a workbook takes about ten times its XML's size in memory. */
 const MAX_WORKBOOK_BYTES = 128 * 1024 ** 2;
 
@@ -44,9 +44,14 @@ function formatBatch(rows: TableRow[], mapping: ColumnMapping, job: StagingJob):
     if (rowNumber <= mapping.headerRowNumber) continue;
     log.rowCount += 1;
     const fields = mapping.readFields(row);
+    const reportIgnoredValue: IgnoredValueReporter = (error) =>
+      log.addIgnoredValue(error.describeAtLine(rowNumber));
     try {
       mapping.validateShape(row);
-      const values = parseRow(fields);
+      const completeFields = row.isUnterminated
+        ? omitIncompleteValue(fields, mapping.lastField, definition, reportIgnoredValue)
+        : fields;
+      const values = parseRow(completeFields, reportIgnoredValue);
       if (values === null) continue;
       log.addSampleRow(values);
       lines.push(
@@ -64,7 +69,7 @@ function formatBatch(rows: TableRow[], mapping: ColumnMapping, job: StagingJob):
 async function* generateCopyData(job: StagingJob): AsyncGenerator<string> {
   const { filePath, definition, settings, log } = job;
   const batches = readTable(filePath, {
-    maxBytes: MAX_TABLE_BYTES,
+    maxBytes: definition.maxBytes,
     maxWorkbookBytes: MAX_WORKBOOK_BYTES,
     aliases: mergeAliases(definition, settings),
   });

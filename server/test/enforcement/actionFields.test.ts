@@ -43,7 +43,7 @@ describe('parseFinePence', () => {
     expect(parseFinePence(text)).toBe(expected);
   });
 
-  it.each(['1.250', '1250,50', '-500', '1e3', '€500', '9'.repeat(20)])('rejects %j', (text) => {
-    expect(() => parseFinePence(text)).toThrow('Invalid fine');
+  it.each(['1.250', '1250,50', '-500', '1e3', '€500', '9'.repeat(20)])('cannot read %j', (text) => {
+    expect(parseFinePence(text)).toBe('unreadable');
   });
 });

@@ -81,11 +81,29 @@ describe('reading the file', () => {
     [{ offender: '' }, 'Invalid offender "" at line 3'],
     [{ date: '' }, 'Invalid date "" at line 3'],
     [{ date: '2027-01-12' }, 'Invalid date "2027-01-12" at line 3'],
-    [{ fine: 'five hundred' }, 'Invalid fine "five hundred" at line 3'],
   ])('reports the line and value of the invalid row %j', async (row, expectedMessage) => {
     const report = await ingestRows([ACTION, row]);
 
     expect(report.invalidRowMessages).toEqual([expect.stringContaining(expectedMessage)]);
+  });
+
+  it('keeps an action whose fine is unreadable, with no total', async () => {
+    await ingestRows([
+      { ...ACTION, offence: 'Burning', fine: '500' },
+      { ...ACTION, offence: 'Deposit', fine: 'five hundred' },
+    ]);
+
+    expect(await findActions()).toMatchObject([
+      { type: 'court_case', offence: 'Burning\nDeposit', fineGbpPence: null },
+    ]);
+  });
+
+  it('reports the line and value of an unreadable fine', async () => {
+    const report = await ingestRows([OTHER_ACTION, { ...ACTION, fine: 'five hundred' }]);
+
+    expect(report.ignoredValueMessages).toEqual([
+      expect.stringContaining('Invalid fine "five hundred" at line 3'),
+    ]);
   });
 
   it('rejects a file without the Address column', async () => {
@@ -181,7 +199,7 @@ describe('loading a later file', () => {
     [
       'one of its rows',
       [
-        { ...ACTION, fine: 'many' },
+        { ...ACTION, date: 'autumn' },
         { ...ACTION, type: 'Caution' },
       ],
     ],

@@ -74,8 +74,9 @@ function isRegNumber(text: string): boolean {
 }
 
 function validateIdentity({ regNumber, name, tradingName }: RegisterRow): void {
-  if (!isRegNumber(regNumber))
+  if (!isRegNumber(regNumber)) {
     throw new InvalidValueError('regNumber', regNumber, 'a registration number');
+  }
   if (!/[\p{L}\p{N}]/u.test(name)) throw new InvalidValueError('name', name, 'a business name');
   const expected = `at most ${MAX_NAME_LENGTH} characters`;
   if (name.length > MAX_NAME_LENGTH) throw new InvalidValueError('name', name, expected);
