@@ -37,7 +37,7 @@ export interface FakeCompaniesHouse {
 
 const searchQuerySchema = z.object({
   company_name_includes: z.string(),
-  location: z.string(),
+  location: z.string().optional(),
   size: z.coerce.number().default(20),
 });
 const filingsQuerySchema = z.object({

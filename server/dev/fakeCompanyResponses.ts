@@ -61,8 +61,8 @@ export function buildFilingItems(company: FakeCompany): object[] {
   }));
 }
 
-export function matchesSearch(company: FakeCompany, nameWords: string, location: string): boolean {
-  if (company.postcode !== location) return false;
+export function matchesSearch(company: FakeCompany, nameWords: string, location?: string): boolean {
+  if (location && company.postcode !== location) return false;
   const companyWords = splitNameWords(company.name);
   return splitNameWords(nameWords).every((word) => companyWords.includes(word));
 }

@@ -1,4 +1,5 @@
 import { runCommand } from './cli/runCommand.ts';
+import { warnIfApiKeyIsUnset } from './companies/companiesHouseClient.ts';
 import { listConfiguredSources } from './ingest/sourceSettings.ts';
 import { startWorker } from './jobs/runner.ts';
 import { waitForShutdownSignal } from './shutdownSignal.ts';
@@ -6,6 +7,7 @@ import { waitForShutdownSignal } from './shutdownSignal.ts';
 await runCommand(async (services) => {
   const shutdownSignal = waitForShutdownSignal();
   const sources = listConfiguredSources(services.config);
+  warnIfApiKeyIsUnset(services);
   const runner = await startWorker(services);
   services.logger.info({ sources }, 'Worker started');
 

@@ -1,9 +1,9 @@
 import { subMinutes } from 'date-fns';
-import { runExclusively } from '../../src/alerts/runExclusively.ts';
 import { findCarriers } from '../../src/carriers/carrierQueries.ts';
 import { recordCheck } from '../../src/checks/recentChecks.ts';
 import { getToday } from '../../src/clock.ts';
 import { lookUpCompany } from '../../src/companies/companyLookup.ts';
+import { runExclusively } from '../../src/database/runExclusively.ts';
 import type { Services } from '../../src/services.ts';
 import { buildCarrierId } from '../../src/text/registrationNumbers.ts';
 import { NAMED_FIRMS } from '../fixtures/namedCases.ts';

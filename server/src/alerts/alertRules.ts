@@ -48,8 +48,11 @@ const REMOVED_SQL = `
   FROM watched
   WHERE status IN ('removed', 'revoked')`;
 
-/** A status that could not be refreshed may have been reversed, so it raises nothing. */
-const COMPANY_SQL = `
+/**
+ * A strike-off proposal or an administration is often reversed, so it raises nothing unless it is
+ * fresh. A dissolution or a liquidation alerts at any age.
+ */
+export const COMPANY_RULE_SQL = `
   SELECT id,
     CASE company_status WHEN 'dissolved' THEN 'company_dissolved' ELSE 'company_at_risk' END,
     resolved_company_number || ':' || coalesce(nullif(company_status, 'active'), 'strike_off'),
@@ -57,10 +60,12 @@ const COMPANY_SQL = `
       'companyName', company_name,
       'companyNameDiffers', company_name_differs,
       'companyState', nullif(company_status, 'dissolved')),
-    NULL
+    NULL::timestamptz
   FROM watched
-  JOIN parameters ON company_fetched_at >= min_company_fetched_at
-  WHERE company_status <> 'active' OR company_strike_off_proposed`;
+  JOIN parameters ON true
+  WHERE (company_status <> 'active' OR company_strike_off_proposed)
+    AND (company_fetched_at >= min_company_fetched_at
+      OR company_status IN ('dissolved', 'liquidation'))`;
 
 /**
  * A corrected address gives an action a new id, so the key is the action's date. The correction
@@ -83,11 +88,11 @@ const NEW_ENFORCEMENT_SQL = `
   GROUP BY linked.carrier_id, linked.action_date
   HAVING bool_or(replaced.is_first_load) IS NOT TRUE`;
 
-export const ALERT_RULES_SQL = [
+/** The rules that need no answer from Companies House. */
+export const REGISTER_RULES_SQL = [
   EXPIRY_SOON_SQL,
   LAPSED_SQL,
   RENEWED_SQL,
   REMOVED_SQL,
-  COMPANY_SQL,
   NEW_ENFORCEMENT_SQL,
 ].join(' UNION ALL ');

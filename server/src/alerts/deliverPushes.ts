@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns';
 import type { Queryable } from '../database/pool.ts';
+import { runExclusively } from '../database/runExclusively.ts';
 import type { Services } from '../services.ts';
 import type { PushMessage, PushSender } from './pushSender.ts';
-import { runExclusively } from './runExclusively.ts';
 
 /** The number of devices that are sent to concurrently. */
 const BATCH_SIZE = 200;

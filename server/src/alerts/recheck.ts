@@ -4,6 +4,7 @@ import { refreshCompanies } from '../companies/refreshCompanies.ts';
 import type { Queryable } from '../database/pool.ts';
 import { refreshDueEntitlements } from '../devices/entitlements.ts';
 import type { Services } from '../services.ts';
+import { COMPANY_RULE_SQL, REGISTER_RULES_SQL } from './alertRules.ts';
 import { createAlerts } from './createAlerts.ts';
 import { deliverPushes } from './deliverPushes.ts';
 import type { PushCounts } from './deliverPushes.ts';
@@ -27,7 +28,8 @@ async function findWatchedCarrierIds(database: Queryable): Promise<string[]> {
 
 /**
  * Re-checks every Pro watchlist, creates alerts and sends pushes. It is safe to repeat or to run
- * twice at once. `signal` ends the company lookups, which are the only slow step.
+ * twice at once. The company lookups are the only slow step: register and enforcement alerts
+ * reach the inbox before them, and `signal` ends them.
  */
 export async function runRecheck(
   services: Services,
@@ -37,9 +39,11 @@ export async function runRecheck(
   const minCompanyFetchedAt = subMilliseconds(services.clock.now(), COMPANY_STATUS_MAX_AGE_MS);
 
   await refreshDueEntitlements(services);
+  const registerAlertCount = await createAlerts(services, REGISTER_RULES_SQL, minCompanyFetchedAt);
   const carrierIds = await findWatchedCarrierIds(services.pool);
   await refreshCompanies(services, carrierIds, { maxAgeMs: COMPANY_STATUS_MAX_AGE_MS, signal });
-  const alertCount = await createAlerts(services, minCompanyFetchedAt);
+  const companyAlertCount = await createAlerts(services, COMPANY_RULE_SQL, minCompanyFetchedAt);
   const pushCounts = await deliverPushes(services);
+  const alertCount = registerAlertCount + companyAlertCount;
   return { carrierCount: carrierIds.length, alertCount, ...pushCounts };
 }

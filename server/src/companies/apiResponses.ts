@@ -45,6 +45,7 @@ export const searchResponseSchema = z.object({
     z.object({
       company_number: z.string(),
       company_name: z.string(),
+      company_status: z.string().nullish(),
       registered_office_address: z.object({ postal_code: z.string().nullish() }).nullish(),
     }),
   ),

@@ -22,7 +22,8 @@ export type LookupResult<Value> =
 export interface CompaniesHouseClient {
   hasApiKey: boolean;
   getProfile(companyNumber: string): Promise<LookupResult<CompanyRecord>>;
-  searchCompanies(nameWords: string, postcode: string): Promise<LookupResult<SearchResponse>>;
+  /** Without `postcode`, it searches every address. */
+  searchCompanies(nameWords: string, postcode?: string): Promise<LookupResult<SearchResponse>>;
   listFilings(
     companyNumber: string,
     startIndex: number,
@@ -65,8 +66,6 @@ export function createCompaniesHouseClient(
   const { companiesHouseApiKey: apiKey } = config;
   const baseUrl = config.companiesHouseBaseUrl.replace(/\/$/, '');
   const rateLimitWindow = createRateLimitWindow(clock);
-  if (!apiKey)
-    logger.warn('COMPANIES_HOUSE_API_KEY is unset: live company lookups are unavailable');
 
   async function sendRequest<Value>(
     path: string,
@@ -104,7 +103,7 @@ export function createCompaniesHouseClient(
     searchCompanies(nameWords, postcode) {
       const query = new URLSearchParams({
         company_name_includes: nameWords,
-        location: postcode,
+        ...(postcode && { location: postcode }),
         size: String(SEARCH_PAGE_SIZE),
       });
       return sendRequest(`/advanced-search/companies?${query}`, searchResponseSchema);
@@ -120,4 +119,12 @@ export function createCompaniesHouseClient(
     },
     waitForJobInterval: () => sleep(JOB_REQUEST_INTERVAL_MS),
   };
+}
+
+export function warnIfApiKeyIsUnset({
+  companiesHouse,
+  logger,
+}: Pick<Services, 'companiesHouse' | 'logger'>): void {
+  if (companiesHouse.hasApiKey) return;
+  logger.warn('COMPANIES_HOUSE_API_KEY is unset: live company lookups are unavailable');
 }

@@ -43,7 +43,7 @@ async function updateCarrierCompany(
   return updateCompanyStatus(services, match.value, cutoff);
 }
 
-/** Makes at most two upstream requests, and none if the stored outcome is recent enough. */
+/** Makes at most three upstream requests of 2 seconds each, and none if the stored outcome is recent enough. */
 export async function lookUpCompany(
   services: CompanyServices & Pick<Services, 'config'>,
   carrier: Carrier,

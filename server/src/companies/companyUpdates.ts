@@ -32,8 +32,9 @@ async function storeUnlessLocked(
     });
     return true;
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_SQLSTATE)
+    if (error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE_SQLSTATE) {
       return false;
+    }
     throw error;
   }
 }

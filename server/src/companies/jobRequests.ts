@@ -1,6 +1,7 @@
 import { max } from 'date-fns';
-import { runInTransaction } from '../database/pool.ts';
+import { runExclusively } from '../database/runExclusively.ts';
 import type { Services } from '../services.ts';
+import type { CompaniesHouseClient } from './companiesHouseClient.ts';
 import { matchHolderByName, updateCompanyStatus } from './companyUpdates.ts';
 import type { CompanyServices, LookupOutcome } from './companyUpdates.ts';
 import { getMatchablePostcode } from './nameMatching.ts';
@@ -18,23 +19,30 @@ export interface JobCutoffs {
   missCutoff: Date;
 }
 
+/** Returns a client whose profile and search requests each end with the jobs' interval. */
+function createThrottledClient(client: CompaniesHouseClient): CompaniesHouseClient {
+  const waitForInterval = (): Promise<void> => client.waitForJobInterval();
+  return {
+    ...client,
+    getProfile: (...args) => client.getProfile(...args).finally(waitForInterval),
+    searchCompanies: (...args) => client.searchCompanies(...args).finally(waitForInterval),
+  };
+}
+
 /**
- * Runs `request` and then waits for the interval, under one database lock, so that the jobs of all
- * processes together make at most one request a second. Returns null if `signal` has aborted.
+ * Runs `lookUp` with a throttled client under one database lock, so that the jobs of all processes
+ * together make at most one request a second. Returns null if `signal` has aborted.
  */
 async function runRateLimited<Result>(
-  { pool, companiesHouse }: CompanyServices,
-  request: () => Promise<Result>,
+  { pool, clock, companiesHouse }: CompanyServices,
+  lookUp: (throttledServices: CompanyServices) => Promise<Result>,
   signal?: AbortSignal,
 ): Promise<Result | null> {
   await companiesHouse.waitForAllowance(signal);
   if (signal?.aborted) return null;
-  return runInTransaction(pool, async (client) => {
-    await client.query(`SELECT pg_advisory_xact_lock(hashtext('companies_house_job_request'))`);
-    const result = await request();
-    await companiesHouse.waitForJobInterval();
-    return result;
-  });
+  return runExclusively(pool, 'companies_house_job_request', () =>
+    lookUp({ pool, clock, companiesHouse: createThrottledClient(companiesHouse) }),
+  );
 }
 
 /** Updates each holder's company, asking once for each number, until an abort or an outage. */
@@ -49,9 +57,12 @@ export async function updateHolders(
   async function updateNumber(companyNumber: string): Promise<LookupOutcome | null> {
     if (requestedNumbers.has(companyNumber)) return null;
     requestedNumbers.add(companyNumber);
-    const request = (): Promise<LookupOutcome> =>
-      updateCompanyStatus(services, companyNumber, max([statusCutoff, missCutoff]));
-    return runRateLimited(services, request, signal);
+    const cutoff = max([statusCutoff, missCutoff]);
+    return runRateLimited(
+      services,
+      (throttledServices) => updateCompanyStatus(throttledServices, companyNumber, cutoff),
+      signal,
+    );
   }
 
   /** Returns null if it made no request. */
@@ -60,7 +71,7 @@ export async function updateHolders(
     if (!getMatchablePostcode(holder)) return null;
     const match = await runRateLimited(
       services,
-      () => matchHolderByName(services, holder, missCutoff),
+      (throttledServices) => matchHolderByName(throttledServices, holder, missCutoff),
       signal,
     );
     return match?.outcome === 'found' ? updateNumber(match.value) : (match?.outcome ?? null);

@@ -30,8 +30,11 @@ export async function enqueueIngests({ addJob }: JobHelpers, sources: SourceId[]
 }
 
 /** A follow-up that is already waiting is not repeated: its key moves it to the end of the queue. */
-export async function enqueueFollowUps({ addJob }: JobHelpers): Promise<void> {
-  for (const task of FOLLOW_UP_TASKS) {
+export async function enqueueFollowUps(
+  { addJob }: JobHelpers,
+  tasks = FOLLOW_UP_TASKS,
+): Promise<void> {
+  for (const task of tasks) {
     await addJob(task, {}, { ...INGEST_JOB_OPTIONS, jobKey: task });
   }
 }

@@ -18,7 +18,8 @@ import { enqueueFollowUps, enqueueIngests } from './queues.ts';
 
 // Each limit is under 4 hours, after which graphile-worker gives a locked job to another worker.
 const ENFORCEMENT_DETAILS_TIMEOUT_MS = 10 * millisecondsInMinute;
-const RECHECK_TIMEOUT_MS = 180 * millisecondsInMinute;
+/** The longest that a push waits for company lookups. */
+const RECHECK_TIMEOUT_MS = 2 * millisecondsInMinute;
 const CROSS_CHECK_TIMEOUT_MS = 55 * millisecondsInMinute;
 
 const ingestPayloadSchema = z.object({ source: sourceIdSchema });
@@ -72,7 +73,10 @@ export function createTaskList(services: Services): TaskList {
         logger.error({ source, reason: report.message }, 'File rejected');
         return;
       }
-      logger.info({ source, sourceDate: report.sourceDate, counts: report.counts }, 'File applied');
+      const { sourceDate, counts, invalidRowMessages, ignoredValueMessages } = report;
+      logger.info({ source, sourceDate, counts }, 'File applied');
+      for (const reason of invalidRowMessages) logger.warn({ source, reason }, 'Row skipped');
+      for (const reason of ignoredValueMessages) logger.warn({ source, reason }, 'Value ignored');
       // A retry can succeed after the cycle's own follow-ups have run.
       await enqueueFollowUps(helpers);
     },
@@ -87,12 +91,15 @@ export function createTaskList(services: Services): TaskList {
     run_recheck: (_payload, helpers) =>
       runWithTimeout(helpers, RECHECK_TIMEOUT_MS, async (options) => {
         logger.info(await runRecheck(services, options), 'Re-check finished');
+        // Another run makes the remaining lookups and sends the alerts that they raise.
+        if (options.signal.aborted) await enqueueFollowUps(helpers, ['run_recheck']);
       }),
 
     async deliver_pushes() {
       const { failedPushCount } = await deliverPushes(services);
-      if (failedPushCount > 0)
+      if (failedPushCount > 0) {
         throw new Error(`Push delivery failed for ${failedPushCount} devices`);
+      }
     },
 
     async delete_expired_data() {

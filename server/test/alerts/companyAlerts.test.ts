@@ -1,7 +1,10 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { startFakeCompaniesHouse } from '../../dev/fakeCompaniesHouse.ts';
 import type { FakeCompany } from '../../dev/fakeCompaniesHouse.ts';
+import { createFakePushSender } from '../../dev/pushSender.fake.ts';
 import { runRecheck } from '../../src/alerts/recheck.ts';
+import type { Alert } from '../../src/alerts/schemas.ts';
+import { createCompaniesHouseClient } from '../../src/companies/companiesHouseClient.ts';
 import { createDeviceTestServer, OTHER_INSTALL_ID } from '../support/devices.ts';
 import { loadRegister } from '../support/registers.ts';
 
@@ -97,7 +100,46 @@ describe('company alerts', () => {
   });
 });
 
+it('a date alert is in the inbox before the company lookups end', async () => {
+  setCompany({});
+  await putDevice({ watchlist: ['ENG-CBDU2'] });
+  let alertsDuringLookups: Alert[] = [];
+  const sleep = async () => {
+    alertsDuringLookups = await listAlerts();
+  };
+
+  await runRecheck({
+    ...services,
+    companiesHouse: createCompaniesHouseClient(services, { sleep }),
+  });
+
+  expect(alertsDuringLookups).toMatchObject([{ kind: 'expiry_soon' }]);
+});
+
+it('a date alert and a company alert of one run share one push', async () => {
+  setCompany({ status: 'dissolved' });
+  await putDevice({ watchlist: ['ENG-CBDU2'] });
+  const pushSender = createFakePushSender(services.logger);
+
+  await runRecheck({ ...services, pushSender });
+
+  expect(pushSender.sentMessages).toMatchObject([{ title: '2 updates on your saved carriers' }]);
+});
+
 describe('a Companies House outage', () => {
+  it.each([
+    ['dissolved', 'company_dissolved'],
+    ['liquidation', 'company_at_risk'],
+  ])('does not hold back a stored status of %s', async (status, expectedKind) => {
+    setCompany({ status });
+    await api.get('/carriers/ENG-CBDU1').expect(200);
+    setTime(TWO_DAYS_LATER);
+
+    companiesHouse.setFault({ kind: 'status', status: 500 });
+
+    expect(await recheckAndListAlerts()).toMatchObject([{ kind: expectedKind }]);
+  });
+
   it('raises no company alert and does not stop a date alert', async () => {
     await putDevice({ watchlist: ['ENG-CBDU2'] });
 
@@ -106,7 +148,7 @@ describe('a Companies House outage', () => {
     expect(await recheckAndListAlerts()).toMatchObject([{ kind: 'expiry_soon' }]);
   });
 
-  it('raises no alert from a stored status older than 24 hours', async () => {
+  it('raises no alert from a strike-off proposal older than 24 hours', async () => {
     setCompany({ strikeOffProposed: true });
     await api.get('/carriers/ENG-CBDU1').expect(200);
     setTime(TWO_DAYS_LATER);

@@ -162,13 +162,13 @@ describe('crossCheckCompanies', () => {
 });
 
 describe('the rate limit of jobs', () => {
-  it('waits a second after the search and after the profile', async () => {
+  it('waits a second after each of the two searches and the profile', async () => {
     await loadRegister(services, 'ENG', [ROW_WITHOUT_NUMBER]);
-    companiesHouse.setCompanies([COMPANY]);
+    companiesHouse.setCompanies([{ ...COMPANY, status: 'dissolved' }]);
 
     await crossCheckCompanies(services, {});
 
-    expect(sleepDurations).toEqual([1000, 1000]);
+    expect(sleepDurations).toEqual([1000, 1000, 1000]);
   });
 
   it('pauses until the reset when the allowance is low', async () => {

@@ -142,6 +142,48 @@ describe('a lookup by name and postcode', () => {
     expect((await lookUpCarrier()).companyLookupStatus).toBe('not_matched');
   });
 
+  describe('whose only candidate is dissolved', () => {
+    const dissolvedCompany = { ...COMPANY, status: 'dissolved' };
+    const namesake = { ...COMPANY, companyNumber: '07654321', postcode: 'M1 1AE' };
+
+    it.each([
+      ['a live company has the name elsewhere', [namesake]],
+      ['a company in liquidation has the name', [{ ...namesake, status: 'liquidation' }]],
+      [
+        'a later page could hold a live namesake',
+        longerNames.map((company) => ({ ...company, postcode: 'M1 1AE' })),
+      ],
+    ])('is not matched if %s', async (_description, otherCompanies) => {
+      await loadRegister(services, 'ENG', [ROW_WITHOUT_NUMBER]);
+      companiesHouse.setCompanies([dissolvedCompany, ...otherCompanies]);
+
+      expect((await lookUpCarrier()).companyLookupStatus).toBe('not_matched');
+    });
+
+    it('is matched if every namesake is dissolved too', async () => {
+      await loadRegister(services, 'ENG', [ROW_WITHOUT_NUMBER]);
+      companiesHouse.setCompanies([dissolvedCompany, { ...namesake, status: 'dissolved' }]);
+
+      expect((await lookUpCarrier()).company?.companyNumber).toBe(COMPANY.companyNumber);
+    });
+
+    it('is unavailable if the search for namesakes fails', async () => {
+      await loadRegister(services, 'ENG', [ROW_WITHOUT_NUMBER]);
+      companiesHouse.setCompanies([dissolvedCompany]);
+      const { searchCompanies } = services.companiesHouse;
+      services.companiesHouse.searchCompanies = (nameWords, postcode) => {
+        if (!postcode) companiesHouse.setFault({ kind: 'status', status: 500 });
+        return searchCompanies(nameWords, postcode);
+      };
+
+      expect(await lookUpCarrier()).toMatchObject({
+        companyLookupStatus: 'unavailable',
+        lastKnownCompany: null,
+      });
+      expect((await getCarrier(services)).companyNumber).toBeNull();
+    });
+  });
+
   it.each([
     ['sole_trader', 'not_applicable'],
     ['partnership', 'not_applicable'],

@@ -21,6 +21,14 @@ test('invalid configuration fails at start-up and names each variable', async ()
   expect(output).toMatch(/Invalid configuration[^]*DATABASE_URL[^]*PORT/);
 });
 
+test('without a Companies House key the API starts and warns once', async () => {
+  const { waitForOutput } = startEntry('src/main.ts', { DATABASE_URL });
+
+  const [output] = await waitForOutput(/[^]*API listening/);
+
+  expect(output.match(/COMPANIES_HOUSE_API_KEY is unset/g)).toHaveLength(1);
+});
+
 test('SIGTERM lets a request in progress finish before the process exits', async () => {
   const { child, exit, waitForOutput } = startEntry('src/main.ts', { DATABASE_URL });
   const [, port] = await waitForOutput(/"port":(\d+)/);

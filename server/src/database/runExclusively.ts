@@ -1,5 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
-import { runInTransaction } from '../database/pool.ts';
+import { runInTransaction } from './pool.ts';
 
 /** Runs `run` in a transaction, after any other that holds `lockName` in any process has ended. */
 export function runExclusively<Result>(
