@@ -42,7 +42,15 @@ export function SignalCard({ signal, isLoading = false, action }: SignalCardProp
         <AppText variant="caption" color="textSecondary">
           {signal.label}
         </AppText>
-        <AppText variant="bodyStrong">{signal.title}</AppText>
+        {signal.tone === 'danger' ? (
+          <View style={styles.dangerChip}>
+            <AppText variant="bodyStrong" color={color}>
+              {signal.title}
+            </AppText>
+          </View>
+        ) : (
+          <AppText variant="bodyStrong">{signal.title}</AppText>
+        )}
         {signal.detail !== null && (
           <AppText variant="small" color="textSecondary">
             {signal.detail}
@@ -94,5 +102,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.neutralTint },
   text: { flex: 1 },
+  dangerChip: {
+    alignSelf: 'flex-start',
+    marginVertical: SPACING.xxs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADIUS.chip,
+    backgroundColor: colors.dangerTint,
+  },
   indicators: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.xxs },
 }));
