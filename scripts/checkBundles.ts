@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
+const CACHE_DIRECTORY = path.resolve('node_modules/.cache/kerbcheck-bundles');
 const DEV_SOURCE = /^\/?(dev|e2e|test|server)\//;
 const ENTRY_SOURCE = /^\/?src\/App\.tsx$/;
 
@@ -28,12 +29,18 @@ function checkBundle(outputDirectory: string, platform: string): void {
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'kerbcheck-export-'));
 try {
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     'npx',
     ['expo', 'export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory],
     {
-      env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: 'https://api.example.com',
+        // Metro's cache is in TMPDIR and holds the inlined URL, which a release must not reuse.
+        TMPDIR: CACHE_DIRECTORY,
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
