@@ -64,7 +64,7 @@ export function getSubjectTitle({
   subject,
   query,
 }: Pick<HandoverDetails, 'subject' | 'query'>): string {
-  return subject.kind === 'carrier' ? subject.carrier.name : `Search for “${query ?? ''}”`;
+  return subject.kind === 'carrier' ? subject.carrier.name : `Searched for “${query ?? ''}”`;
 }
 
 /** "YK24 ABC · Job 1042" */
@@ -72,17 +72,20 @@ export function summariseAnswers(answers: HandoverAnswers): string {
   return joinParts([answers.vehicleRegistration, answers.jobReference, answers.destination]);
 }
 
-/** What the registers said then, followed by what the user found wrong at the van. */
+/** What the user found wrong at the van, which a green headline must not hide. */
+export function listAnswerWarnings({ nameMatches, certificateSeen }: HandoverAnswers): Chip[] {
+  return [
+    nameMatches === false && 'Name did not match',
+    certificateSeen === false && 'Certificate not seen',
+  ]
+    .filter((label) => label !== false)
+    .map((label) => ({ tone: 'warning', label }));
+}
+
 export function listRecordChips(record: HandoverRecord): Chip[] {
   const assessment = assessRecord(record);
-  const warnings = [
-    record.nameMatches === false && 'Name did not match',
-    record.certificateSeen === false && 'Certificate not seen',
-  ].filter((label) => label !== false);
-  return [
-    ...(assessment ? getSavedChips({ assessment }) : [EMPTY_SEARCH_CHIP]),
-    ...warnings.map((label): Chip => ({ tone: 'warning', label })),
-  ];
+  const registerChips = assessment ? getSavedChips({ assessment }) : [EMPTY_SEARCH_CHIP];
+  return [...registerChips, ...listAnswerWarnings(record)];
 }
 
 function buildRecordSearchText(record: HandoverRecord): string {

@@ -5,6 +5,7 @@ import { MAX_NOTE_LENGTH } from './limits';
 import { NATION_DETAILS, NATIONS } from './nations';
 import type { RegisterDates } from './sources';
 import { formatCount, formatList, formatNumber, joinParts, joinSentences } from './text';
+import type { Chip } from './tone';
 
 export type ReviewGroup = MatchStatus | 'already_saved' | 'duplicate';
 
@@ -134,6 +135,14 @@ export function describeImportLosses({
     longNoteRowNumbers.length > 0 &&
       `${formatCount(longNoteRowNumbers.length, 'note')} will be cut to ${MAX_NOTE_LENGTH} characters: ${formatRowNumbers(longNoteRowNumbers)}.`,
   ]);
+}
+
+/** A green chip would read as approval of the firm in the list, which does not hold the number. */
+export function listNumberHolderChips(chips: Chip[]): Chip[] {
+  return [
+    { tone: 'warning', label: 'Holds this number' },
+    ...chips.filter(({ tone }) => tone !== 'success'),
+  ];
 }
 
 export function describeImportInput({ input }: ImportRow): string {

@@ -2,7 +2,7 @@ import { formatAddress } from '../carriers';
 import { formatDate, getLondonDate } from '../dates';
 import { ENFORCEMENT_COVERAGE } from '../enforcement';
 import { formatSnapshotAge } from '../snapshotAge';
-import { listSnapshotSources } from '../sources';
+import { DISCLAIMER, listSnapshotSources } from '../sources';
 import { formatCount, formatList, formatNumber, joinParts } from '../text';
 import {
   countByTone,
@@ -59,7 +59,9 @@ function renderSummaryRow(entry: AuditEntry, index: number, exportedAt: Date): H
       <strong>${carrier.name}</strong>
       <p class="secondary">${renderRegistrationLine(carrier)}</p>
     </td>
-    <td>${renderStatus({ tone, label: title }, assessment.signals[0]?.title)}</td>
+    <td>
+      ${renderStatus({ tone, label: title }, carrier.expiryDate && `Expiry date ${formatDate(carrier.expiryDate)}`)}
+    </td>
     <td>${renderCheckDate(entry, exportedAt)}</td>
   </tr>`;
 }
@@ -96,7 +98,9 @@ export function buildAuditPackReport(input: AuditPackInput, exportedAt: Date): P
     fileName: buildFileName(['audit-pack'], exportedAt, 'pdf'),
     exportedAt,
     body: html`<h2 class="name">${formatCount(entries.length, 'saved carrier')}</h2>
-      <p class="secondary">A summary, worst first, then each carrier’s signals and source dates.</p>
+      <p class="secondary">
+        A summary, worst first, then each carrier’s signals and source dates. ${DISCLAIMER}
+      </p>
       ${renderCounts(entries)} ${listPackNotices(input).map(renderNotice)}
       <h2>Summary</h2>
       <table class="summary">
@@ -104,7 +108,7 @@ export function buildAuditPackReport(input: AuditPackInput, exportedAt: Date): P
           <tr>
             <th class="index">No.</th>
             <th class="carrier">Carrier</th>
-            <th>Result and registration</th>
+            <th>Result</th>
             <th class="checked">Checked</th>
           </tr>
         </thead>

@@ -78,9 +78,9 @@ function renderActions(actions: readonly EnforcementAction[]): Html {
     <table>
       <thead>
         <tr>
-          <th style="width: 26%">Action</th>
+          <th class="action-type">Action</th>
           <th>Offence and legislation</th>
-          <th style="width: 18%">Fine</th>
+          <th class="action-fine">Fine</th>
         </tr>
       </thead>
       <tbody>

@@ -81,6 +81,13 @@ export function createReport({ title, fileName, exportedAt, body }: ReportConten
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
         ${styleElement}
+        <style>
+          @page {
+            @bottom-left {
+              content: 'Kerbcheck · ${fileName}';
+            }
+          }
+        </style>
       </head>
       <body>
         <header>

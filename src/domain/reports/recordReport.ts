@@ -1,5 +1,10 @@
 import { formatDate, getLondonDate } from '../dates';
-import { EMPTY_SEARCH_HEADLINE, getSubjectTitle, listAnswers } from '../handover';
+import {
+  EMPTY_SEARCH_HEADLINE,
+  getSubjectTitle,
+  listAnswers,
+  listAnswerWarnings,
+} from '../handover';
 import type { CarrierSubject, EmptySearchSubject, HandoverRecord } from '../records';
 import { listRegisterSources } from '../sources';
 import { renderCheckEvidence, renderCheckSummary } from './checkSections';
@@ -11,13 +16,15 @@ import {
   formatUkTime,
   renderFactSection,
   renderHeadline,
+  renderStatus,
   type PdfReport,
 } from './layout';
 
 function renderHandover(record: HandoverRecord): Html {
-  return html`<div class="handover">
-    ${renderFactSection('Recorded at the handover', listAnswers(record))}
-  </div>`;
+  return html`${listAnswerWarnings(record).map(
+    (warning) => html`<div class="caption">${renderStatus(warning)}</div>`,
+  )}
+  ${renderFactSection('Recorded at the handover', listAnswers(record))}`;
 }
 
 function renderCarrierRecord(record: HandoverRecord, subject: CarrierSubject): Html {

@@ -17,7 +17,7 @@ export const STYLE_SHEET = `
 @page {
   size: A4;
   margin: ${PAGE_MARGIN}pt;
-  @bottom-left { content: 'Kerbcheck'; font: 8pt ${SANS_SERIF}; color: ${colors.textSecondary}; }
+  @bottom-left { font: 8pt ${SANS_SERIF}; color: ${colors.textSecondary}; }
   @bottom-right {
     content: 'Page ' counter(page) ' of ' counter(pages);
     font: 8pt ${SANS_SERIF};
@@ -34,20 +34,20 @@ body {
 }
 ${TONE_RULES}
 h1 { font-size: 13pt; line-height: 1.2; }
-h2 { margin: 14pt 0 5pt; font-size: 11pt; break-after: avoid; }
+h2 { margin: 11pt 0 3pt; font-size: 11pt; break-after: avoid; }
 h3 { font-size: 10.5pt; line-height: 1.25; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 thead { display: table-header-group; }
-th, td { padding: 4.5pt 8pt 4.5pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 3pt 8pt 3pt 0; text-align: left; vertical-align: top; }
 th { font-weight: 400; color: ${colors.textSecondary}; }
 thead th { font-size: 8pt; font-weight: 600; border-bottom: 1pt solid ${colors.text}; }
 tbody tr { border-bottom: 0.75pt solid ${colors.border}; }
 tr, footer, .headline, .notice, .entry, .unbroken { break-inside: avoid; page-break-inside: avoid; }
-footer { margin-top: 14pt; font-size: 8pt; color: ${colors.textSecondary}; }
+footer { break-before: avoid; margin-top: 11pt; font-size: 8pt; color: ${colors.textSecondary}; }
 footer strong { display: block; margin-bottom: 2pt; font-size: 9.5pt; color: ${colors.text}; }
 header {
   display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 8pt;
-  margin-bottom: 14pt; padding-bottom: 10pt; border-bottom: 1.5pt solid ${colors.brand};
+  margin-bottom: 11pt; padding-bottom: 8pt; border-bottom: 1.5pt solid ${colors.brand};
 }
 .brand { display: flex; align-items: center; gap: 8pt; font-size: 16pt; font-weight: 700; color: ${colors.brand}; }
 .brand svg { width: 32pt; height: 32pt; }
@@ -69,20 +69,22 @@ header {
 .headline strong { color: var(--tone); }
 .headline p { font-size: 9.5pt; }
 .notice { margin-top: 6pt; padding: 3pt 8pt; border-left: 2.5pt solid ${colors.neutral}; }
-.facts th { width: 26%; }
-.handover .facts th { width: 40%; }
+.facts th, .action-type { width: 34%; }
+.action-fine { width: 15%; }
 .dateline { margin-bottom: 2pt; font-weight: 600; color: ${colors.brand}; }
-.columns { display: flex; gap: 18pt; }
+.columns { display: flex; gap: 18pt; font-size: 8.5pt; }
+.columns th, .columns td { padding-top: 2pt; padding-bottom: 2pt; }
 .columns > * { flex: 1; }
-.columns .facts th { width: 42%; }
+.columns > :first-child th { width: 28%; }
+.columns > :nth-child(2) th { width: 48%; }
 .counts { display: flex; flex-wrap: wrap; gap: 6pt; margin: 10pt 0; }
 .count { flex: 1 1 80pt; padding: 7pt 10pt; border: 1pt solid var(--tone); border-radius: 8pt; background: var(--tint); }
 .count b { display: block; font-size: 18pt; line-height: 1.2; color: var(--tone); }
 .summary, .entry { font-size: 8.5pt; }
 .summary td { padding-top: 3.5pt; padding-bottom: 3.5pt; }
 .summary .index { width: 6%; }
-.summary .carrier { width: 42%; }
-.summary .checked { width: 16%; }
+.summary .carrier { width: 39%; }
+.summary .checked { width: 14%; }
 .entries { break-before: page; page-break-before: always; }
 .entry { margin-bottom: 7pt; padding: 7pt 9pt; border: 0.75pt solid ${colors.controlBorder}; border-radius: 6pt; }
 .entry table { margin: 4pt 0; }
@@ -97,8 +99,8 @@ header {
 @media screen and (max-width: 400pt) {
   .columns { display: block; }
   .title { text-align: left; }
+  .name { font-size: 15pt; }
   .entry th { width: 28%; }
-  .facts th { width: 30%; }
   .summary .index { width: 9%; }
   .summary .carrier { width: 37%; }
   .summary .checked { width: 20%; }

@@ -74,7 +74,7 @@ export function ReviewList({
   const unsearchedMessage = describeUnsearchedNations(dates);
   const groupOptions = sections.map((section) => ({
     value: section.group,
-    label: `${REVIEW_GROUPS[section.group].title} ${formatNumber(section.rows.length)}`,
+    label: `${REVIEW_GROUPS[section.group].title} (${formatNumber(section.rows.length)})`,
   }));
 
   function renderItem({ item }: { item: ListItem }): ReactElement {

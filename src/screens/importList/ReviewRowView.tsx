@@ -8,17 +8,19 @@ import { RegistrationLine } from '../../components/RegistrationLine';
 import { RowContainer } from '../../components/RowContainer';
 import { RowText } from '../../components/RowText';
 import { ToneChip, ToneChipList } from '../../components/ToneChip';
-import { describeImportInput, isNoteTooLong, type ReviewRow } from '../../domain/importReview';
+import {
+  describeImportInput,
+  isNoteTooLong,
+  listNumberHolderChips,
+  type ReviewRow,
+} from '../../domain/importReview';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { NATION_DETAILS } from '../../domain/nations';
 import type { RegisterDates } from '../../domain/sources';
 import { joinParts } from '../../domain/text';
-import type { Chip } from '../../domain/tone';
 import { useAssessment } from '../../redux/checks/hooks';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
-
-const NUMBER_HOLDER_CHIP: Chip = { tone: 'warning', label: 'Holds the number in your list' };
 
 interface CandidateDetailsProps {
   carrier: Carrier;
@@ -37,7 +39,7 @@ function CandidateDetails({ carrier, dates, isNumberHolder }: CandidateDetailsPr
         regNumber={carrier.regNumber}
         details={[NATION_DETAILS[carrier.nation].shortName, carrier.postcode]}
       />
-      <ToneChipList chips={isNumberHolder ? [NUMBER_HOLDER_CHIP, ...chips] : chips} />
+      <ToneChipList chips={isNumberHolder ? listNumberHolderChips(chips) : chips} />
     </Column>
   );
 }
@@ -121,5 +123,5 @@ export const ReviewRowView = memo(function ReviewRowView({
 const useStyles = createThemedStyles((colors) => ({
   details: { alignItems: 'flex-start' },
   origin: { marginTop: SPACING.xs },
-  candidate: { marginLeft: SPACING.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  candidate: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -11,8 +11,14 @@ import { PageHeading } from '../../components/PageHeading';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SignalCard } from '../../components/SignalCard';
+import { ToneChipList } from '../../components/ToneChip';
 import { formatDate, formatDateTime, getLondonDate } from '../../domain/dates';
-import { EMPTY_SEARCH_HEADLINE, getSubjectTitle, listAnswers } from '../../domain/handover';
+import {
+  EMPTY_SEARCH_HEADLINE,
+  getSubjectTitle,
+  listAnswers,
+  listAnswerWarnings,
+} from '../../domain/handover';
 import { assessRecord, type HandoverRecord } from '../../domain/records';
 import { describeSnapshotAge } from '../../domain/snapshotAge';
 import { listRegisterSources, TRANSFER_NOTE_STATEMENT } from '../../domain/sources';
@@ -32,6 +38,7 @@ function DetailList({ details }: { details: { label: string; value: string }[] }
 export function RecordContent({ record }: { record: HandoverRecord }): ReactElement {
   const { subject, recordedAt } = record;
   const assessment = assessRecord(record);
+  const warnings = listAnswerWarnings(record);
   const notice = joinSentences([
     subject.kind === 'carrier' && describeSnapshotAge(subject.snapshot, recordedAt),
     ...(assessment?.notices ?? []),
@@ -50,6 +57,7 @@ export function RecordContent({ record }: { record: HandoverRecord }): ReactElem
         message="This is what the registers said then. It never changes."
       />
       <HeadlineCard headline={assessment?.headline ?? EMPTY_SEARCH_HEADLINE} />
+      {warnings.length > 0 && <ToneChipList chips={warnings} />}
       {notice !== '' && <Banner message={notice} />}
       <SectionHeader title="At the handover" />
       <DetailList details={listAnswers(record)} />
