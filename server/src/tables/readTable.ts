@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { findTableEntry, openArchive, readEntry, rejectOversizedEntries } from './archive.ts';
+import { detectFormat, SAMPLE_BYTES } from './fileFormat.ts';
 import type { ColumnAliases } from './header.ts';
 import { readDelimitedText } from './readDelimitedText.ts';
 import { isWorkbook, readWorkbook } from './readWorkbook.ts';
@@ -19,17 +20,6 @@ export interface TableOptions {
 }
 
 const CHUNK_BYTES = 64 * 1024;
-const SIGNATURE_BYTES = 512;
-const ZIP_SIGNATURE = /^PK(\x03\x04|\x05\x06)/;
-const UNSUPPORTED_SIGNATURES: [RegExp, string][] = [
-  [/^%PDF-/, 'a PDF document'],
-  [/^\xd0\xcf\x11\xe0/, 'a legacy XLS or password-protected workbook'],
-  [/^\x1f\x8b/, 'a gzip archive'],
-  [/^(\xef\xbb\xbf)?\s*<(!doctype|!--|html|head|body|meta|table|h1|div)/i, 'an HTML page'],
-  [/^(\xef\xbb\xbf)?\s*<\?xml/, 'an XML or HTML document'],
-  [/^(\xef\xbb\xbf)?\s*(\[\s*)?\{\s*"/, 'a JSON document'],
-  [/^(\x89PNG|\xff\xd8\xff)/, 'a picture'],
-];
 
 function* splitBuffer(content: Buffer): Generator<Buffer> {
   for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
@@ -37,22 +27,15 @@ function* splitBuffer(content: Buffer): Generator<Buffer> {
   }
 }
 
-async function readSignature(input: string | Buffer): Promise<string> {
-  const content = Buffer.isBuffer(input)
-    ? input
-    : await buffer(createReadStream(input, { end: SIGNATURE_BYTES }));
-  return content.toString('latin1', 0, SIGNATURE_BYTES);
+async function readLeadingBytes(input: string | Buffer): Promise<Buffer> {
+  return Buffer.isBuffer(input) ? input : buffer(createReadStream(input, { end: SAMPLE_BYTES }));
 }
 
 async function* rejectUnsupportedFormats(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   let isFirstChunk = true;
   for await (const chunk of chunks) {
-    if (isFirstChunk) {
-      const signature = await readSignature(chunk);
-      const [, format] = UNSUPPORTED_SIGNATURES.find(([pattern]) => pattern.test(signature)) ?? [];
-      if (format) throw new TableError(`The file is ${format}, not a CSV or XLSX table.`);
-      isFirstChunk = false;
-    }
+    if (isFirstChunk) await detectFormat(chunk);
+    isFirstChunk = false;
     yield chunk;
   }
 }
@@ -92,7 +75,7 @@ function readPlainText(
   const bytes = Buffer.isBuffer(input)
     ? Readable.from(splitBuffer(input))
     : createReadStream(input, { highWaterMark: CHUNK_BYTES });
-  return readDelimitedText(rejectUnsupportedFormats(bytes), aliases);
+  return readDelimitedText(bytes, aliases);
 }
 
 /**
@@ -107,7 +90,7 @@ export async function* readTable(
   if (byteCount > options.maxBytes) {
     throw new TableError(`The file is larger than ${formatMegabytes(options.maxBytes)}.`);
   }
-  const isArchive = ZIP_SIGNATURE.test(await readSignature(input));
+  const isArchive = (await detectFormat(await readLeadingBytes(input))) === 'archive';
   let isEmpty = true;
   for await (const rows of isArchive
     ? readArchive(input, options)

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { OTHER_INSTALL_ID } from '../support/devices.ts';
 import { createImportTestServer } from '../support/imports.ts';
+import { buildWorkbook } from '../support/tableFiles.ts';
 
 const { importList, postList } = await createImportTestServer();
 
@@ -17,6 +18,14 @@ test.each([
     'Contractor,Permit,Address\nTern Skips Ltd,CBDU900412,Leeds LS10 2RU',
   ],
   ['a vehicle column', 'Name,Reg No,Permit,Postcode\nTern Skips Ltd,YK19 ABC,CBDU900412,LS10 2RU'],
+  [
+    'a cover sheet in an XLSX file',
+    buildWorkbook({
+      Cover: [['Audit 2027']],
+      List: [['Supplier', 'WCL', 'Postcode'], Object.values(TERN)],
+    }),
+  ],
+  ['no header in an XLSX file', buildWorkbook({ List: [[1, ...Object.values(TERN)]] })],
   ['no header', '1\tCBDU900412\tTern Skips Ltd\tLS10 2RU'],
   ['a value that looks like a heading', 'Tern Skips Ltd,Carrier,CBDU900412,LS10 2RU'],
   ['pasted prose', '1. Tern Skips Ltd (Licence No. CBDU900412) LS10 2RU'],
@@ -59,6 +68,7 @@ test.each([
   ['over 5 MB', 'x'.repeat(5 * 1024 * 1024 + 1), 413, '5 MB'],
   ['an empty body', '', 422, 'empty'],
   ['a header alone', 'Supplier,WCL', 422, 'no rows'],
+  ['an XLSX bomb', buildWorkbook({ List: [['x'.repeat(21 * 1024 ** 2)]] }), 422, 'expands to'],
   ['a PDF', '%PDF-1.7', 422, 'PDF'],
 ])('%s is rejected with its cause', async (_form, content, expectedStatus, expectedCause) => {
   const response = await postList(content);

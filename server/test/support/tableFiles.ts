@@ -45,3 +45,11 @@ export function buildWorkbook(sheets: Record<string, Cell[][] | string>) {
     ...Object.fromEntries(sheetFiles),
   });
 }
+
+/** Returns a copy of `zip` whose last entry declares that it expands to `byteCount`. */
+export function setDeclaredSize(zip: Buffer, byteCount: number) {
+  const content = Buffer.from(zip);
+  const centralDirectorySizeOffset = content.lastIndexOf('PK\x01\x02') + 24;
+  content.writeUInt32LE(byteCount, centralDirectorySizeOffset);
+  return content;
+}

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { readTable } from '../../src/tables/readTable.ts';
-import { buildWorkbook, buildZip } from '../support/tableFiles.ts';
+import { buildWorkbook, buildZip, setDeclaredSize } from '../support/tableFiles.ts';
 
 const MEGABYTE = 1024 ** 2;
 const OPTIONS = {
@@ -51,6 +51,10 @@ describe('formats', () => {
     const content = iconv.encode(`${'Plain Ltd\n'.repeat(20_000)}Café Ltd\n`, 'windows-1252');
 
     expect((await readCells(content)).at(-1)).toEqual(['Café Ltd']);
+  });
+
+  test('reads text that starts like a bitmap', async () => {
+    expect(await readCells('BM Skips Ltd\n')).toEqual([['BM Skips Ltd']]);
   });
 
   test('finds semicolons despite a title row and commas in every address', async () => {
@@ -142,11 +146,7 @@ describe('limits', () => {
   });
 
   test('rejects a ZIP that understates its expanded size', async () => {
-    const content = Buffer.from(zipBomb);
-    const centralDirectorySizeOffset = content.lastIndexOf('PK\x01\x02') + 24;
-    content.writeUInt32LE(100, centralDirectorySizeOffset);
-
-    await expect(readRows(content)).rejects.toThrow('damaged');
+    await expect(readRows(setDeclaredSize(zipBomb, 100))).rejects.toThrow('damaged');
   });
 
   test('rejects a workbook that expands past the limit', async () => {
