@@ -51,17 +51,22 @@ function renderCheckDate({ snapshot }: AuditEntry, exportedAt: Date): Html {
 }
 
 function renderSummaryRow(entry: AuditEntry, index: number, exportedAt: Date): Html {
-  const { carrier, assessment } = entry;
+  const { carrier, snapshot, assessment } = entry;
   const { tone, title } = assessment.headline;
+  const detail = joinParts([
+    carrier.expiryDate && `Expiry date ${formatDate(carrier.expiryDate)}`,
+    snapshot?.companyLookupStatus === 'unavailable' && 'Company status unavailable',
+    carrier.nation === 'ENG' &&
+      snapshot?.enforcementLookupStatus === 'not_loaded' &&
+      'Enforcement not checked',
+  ]);
   return html`<tr>
     <td class="secondary">${String(index + 1)}</td>
     <td>
       <strong>${carrier.name}</strong>
       <p class="secondary">${renderRegistrationLine(carrier)}</p>
     </td>
-    <td>
-      ${renderStatus({ tone, label: title }, carrier.expiryDate && `Expiry date ${formatDate(carrier.expiryDate)}`)}
-    </td>
+    <td>${renderStatus({ tone, label: title }, detail)}</td>
     <td>${renderCheckDate(entry, exportedAt)}</td>
   </tr>`;
 }
@@ -99,7 +104,7 @@ export function buildAuditPackReport(input: AuditPackInput, exportedAt: Date): P
     exportedAt,
     body: html`<h2 class="name">${formatCount(entries.length, 'saved carrier')}</h2>
       <p class="secondary">
-        A summary, worst first, then each carrier’s signals and source dates. ${DISCLAIMER}
+        A summary, worst first, then each carrier’s signals and source dates.<br />${DISCLAIMER}
       </p>
       ${renderCounts(entries)} ${listPackNotices(input).map(renderNotice)}
       <h2>Summary</h2>

@@ -135,6 +135,17 @@ describe('the audit pack PDF', () => {
     expect(text).toMatch(/Marlow Vale Skips Ltd .* Only partly checked .* Could not be checked/);
   });
 
+  it('names in the summary the sources that could not be checked', () => {
+    const snapshot = buildSnapshot({
+      companyLookupStatus: 'unavailable',
+      enforcementLookupStatus: 'not_loaded',
+    });
+
+    const [summary] = getText(buildPack([snapshot])).split('Signals and source dates');
+
+    expect(summary).toContain('Company status unavailable · Enforcement not checked');
+  });
+
   it('names a saved carrier that the phone cannot read', () => {
     const report = buildPack([buildSnapshot()], { unreadableIds: ['NI-ROCUT11325'] });
 
