@@ -53,5 +53,6 @@ export function createBrowserDocuments(sharedFiles: SharedFile[]): Documents {
       const readBytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
       return { name: file.name, size: file.size, readBytes };
     },
+    deleteCachedFiles: () => undefined,
   };
 }

@@ -10,6 +10,8 @@ export function DocumentPreview({ html, title }: DocumentPreviewProps): ReactEle
       source={{ html }}
       originWhitelist={['*']}
       javaScriptEnabled={false}
+      // By default iOS turns registration and company numbers into phone links.
+      dataDetectorTypes={['none']}
     />
   );
 }

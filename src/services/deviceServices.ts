@@ -2,31 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as ExpoHaptics from 'expo-haptics';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { backgroundTask } from './backgroundTask';
 import { DocumentPreview } from './DocumentPreview';
 import { documents } from './documents';
-import type { AppActivity, DeviceServices, Haptics, Links, Network } from './types';
+import { network } from './network';
+import type { AppActivity, DeviceServices, Haptics, Links } from './types';
 
 const SUBSCRIPTIONS_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',
   default: 'https://play.google.com/store/account/subscriptions',
 });
-
-/** An unknown state counts as online, because the next request will settle it. */
-function isOnline(state: NetworkState): boolean {
-  return state.isConnected !== false;
-}
-
-const network: Network = {
-  getIsOnline: () => getNetworkStateAsync().then(isOnline, () => true),
-  onChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
-    return () => subscription.remove();
-  },
-};
 
 const appActivity: AppActivity = {
   onChange(listener) {

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { NotificationPermission, NotificationTarget, Push } from './types';
 
+type PermissionsStatus = Notifications.NotificationPermissionsStatus;
+
 const CHANNEL_ID = 'alerts';
 
 const targetSchema = z.object({ alertId: z.string(), carrierId: z.string() });
@@ -15,10 +17,21 @@ async function createChannel(): Promise<void> {
   });
 }
 
-/** Android 13 reports `denied` before the first prompt, so `canAskAgain` decides. */
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+/** On Android the user can turn off the channel, or the app's notifications, and stay `granted`. */
+async function isTurnedOff({ status }: PermissionsStatus): Promise<boolean> {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return (
+    status === Notifications.PermissionStatus.DENIED ||
+    channel?.importance === Notifications.AndroidImportance.NONE
+  );
+}
+
+async function resolvePermission(permissions: PermissionsStatus): Promise<NotificationPermission> {
+  if (permissions.granted) return (await isTurnedOff(permissions)) ? 'denied' : 'granted';
+  if (permissions.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL)
+    return 'granted';
+  // Android 13 reports `denied` before the first prompt, so `canAskAgain` decides.
+  return permissions.canAskAgain ? 'undetermined' : 'denied';
 }
 
 function getTarget(response: Notifications.NotificationResponse): NotificationTarget {
@@ -26,22 +39,24 @@ function getTarget(response: Notifications.NotificationResponse): NotificationTa
 }
 
 export function createPush(): Push {
+  let lastOpenedId: string | undefined;
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: true,
         shouldSetBadge: false,
       }),
   });
 
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
       await createChannel();
-      return toPermission(await Notifications.requestPermissionsAsync());
+      return resolvePermission(await Notifications.requestPermissionsAsync());
     },
 
     // The call rejects in a build that has no push credentials. Local notifications still work.
@@ -59,6 +74,10 @@ export function createPush(): Push {
     onOpen(listener) {
       function handleResponse(response: Notifications.NotificationResponse): void {
         Notifications.clearLastNotificationResponse();
+        // A tap during launch is both the last response and an event.
+        const { identifier } = response.notification.request;
+        if (identifier === lastOpenedId) return;
+        lastOpenedId = identifier;
         listener(getTarget(response));
       }
       const launchResponse = Notifications.getLastNotificationResponse();

@@ -112,6 +112,8 @@ export interface Documents {
   shareCsv: (document: { text: string; fileName: string }) => Promise<void>;
   /** Null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Deletes the app's copies of shared and picked files. Throws if the file system fails. */
+  deleteCachedFiles: () => void;
 }
 
 export interface DocumentPreviewProps {

@@ -30,6 +30,15 @@ describe('clearHistory', () => {
 });
 
 describe('deleteDeviceData', () => {
+  it('reports exported files that it could not delete', async () => {
+    const { store, services } = await startWithSavedCarriers([carrier]);
+    services.documents.deleteCachedFiles.mockImplementation(() => {
+      throw new Error('Simulated file system failure');
+    });
+
+    expect(await store.dispatch(deleteDeviceData())).toEqual({ kind: 'storage' });
+  });
+
   it('deletes the install on the server and its data on the phone, but keeps Pro', async () => {
     const { store, services, backend } = await startWithSavedCarriers([carrier], { isPro: true });
     const installId = store.getState().device.stored?.installId ?? '';

@@ -78,6 +78,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
       sharePdf: jest.fn<Promise<void>, Parameters<Documents['sharePdf']>>(async () => {}),
       shareCsv: jest.fn<Promise<void>, Parameters<Documents['shareCsv']>>(async () => {}),
       pickFile: jest.fn<ReturnType<Documents['pickFile']>, []>(async () => null),
+      deleteCachedFiles: jest.fn(),
     },
     DocumentPreview,
   };

@@ -1,8 +1,11 @@
+import { attempt } from 'es-toolkit/util';
+
 import { api, UNTRACKED } from '../../api/api';
 import { getFailure, type ApiFailure } from '../../api/failure';
 import { historyCleared } from '../history/slice';
 import { createDevice } from '../storage/readStoredState';
 import { deviceDataDeleted } from '../storage/slice';
+import { rehydrate } from '../storage/thunks';
 import type { AppThunk } from '../types';
 
 /** Also forgets the snapshots of carriers that are not saved, since they show what was opened. */
@@ -20,6 +23,7 @@ export function clearHistory(): AppThunk {
  */
 export function deleteDeviceData(): AppThunk<Promise<ApiFailure | null>> {
   return async (dispatch, getState, { services, persistence, mutexes }) => {
+    if (!(await dispatch(rehydrate()))) return { kind: 'storage' };
     // A response that arrived after the deletion would put deleted data back.
     const releases = [
       await mutexes.saved.acquire(),
@@ -32,10 +36,11 @@ export function deleteDeviceData(): AppThunk<Promise<ApiFailure | null>> {
         const { error } = await dispatch(api.endpoints.deleteDevice.initiate(undefined, UNTRACKED));
         if (error) return getFailure(error);
       }
+      const [fileError] = attempt(services.documents.deleteCachedFiles);
       const isErased = await persistence.erase(() =>
         dispatch(deviceDataDeleted(createDevice(services.createUuid()))),
       );
-      return isErased ? null : { kind: 'storage' };
+      return isErased && !fileError ? null : { kind: 'storage' };
     } finally {
       releases.forEach((release) => release());
     }
