@@ -34,10 +34,13 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     `SELECT FROM pg_database WHERE datname = ${pg.escapeLiteral(name)}`,
   );
   if (rowCount) return;
+  const identifier = pg.escapeIdentifier(name);
   await queryServer(
     databaseUrl,
-    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+    `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`,
   );
+  // Dev and test data can be generated again, so a commit need not wait for the disk.
+  await queryServer(databaseUrl, `ALTER DATABASE ${identifier} SET synchronous_commit = off`);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -4,6 +4,7 @@ import type { RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createHttpTerminator } from 'http-terminator';
 import type { Config } from './config.ts';
+import { handleClientError } from './http/clientErrors.ts';
 
 /** Longer than the app's 8-second request timeout. */
 const DRAIN_TIMEOUT_MS = 10_000;
@@ -21,6 +22,7 @@ export async function startHttpServer(
   { host, port }: Pick<Config, 'host' | 'port'>,
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  server.on('clientError', handleClientError);
   const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: DRAIN_TIMEOUT_MS });
   await once(server.listen(port, host), 'listening');
   return { port: (server.address() as AddressInfo).port, close: () => terminator.terminate() };

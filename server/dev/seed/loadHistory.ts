@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addCalendarDays, getToday } from '../../src/clock.ts';
 import { ingestSource } from '../../src/ingest/ingestSource.ts';
+import { computeChecksum } from '../../src/ingest/loadFile.ts';
 import { NATIONS } from '../../src/ingest/schemas.ts';
 import type { Nation, SourceId } from '../../src/ingest/schemas.ts';
 import type { Services } from '../../src/services.ts';
@@ -13,8 +13,9 @@ import { HISTORY_DAY_COUNT } from '../fixtures/types.ts';
 import type { Fixtures } from '../fixtures/types.ts';
 import { recordFixtureFile } from './seedState.ts';
 
-/** The nations that do not publish daily. Their latest files are three and four days old. */
+/** The days of each nation's files. England publishes daily. */
 const PUBLICATION_DAYS: Partial<Record<Nation, number[]>> = {
+  SCO: [-30, -26, -22, -18, -15, -11, -7, -2, 0],
   WAL: [-30, -27, -23, -20, -17, -13, -10, -6, -3],
   NI: [-30, -25, -20, -14, -9, -4],
 };
@@ -22,11 +23,11 @@ const PUBLICATION_DAYS: Partial<Record<Nation, number[]>> = {
 /** Ingests `content` as the file that `source` published on the clock's date. */
 async function ingestFixture(services: Services, source: SourceId, content: string): Promise<void> {
   const sourceDate = getToday(services.clock);
-  await recordFixtureFile(services.pool, createHash('sha256').update(content).digest('hex'));
   const directory = await mkdtemp(join(tmpdir(), 'kerbcheck-seed-'));
   try {
     const filePath = join(directory, `${source}.csv`);
     await writeFile(filePath, content);
+    await recordFixtureFile(services.pool, await computeChecksum(filePath));
     const report = await ingestSource(services, { source, filePath, sourceDate });
     const error = report.outcome === 'rejected' ? report.message : report.invalidRowMessages[0];
     if (error) throw new Error(`Invalid ${source} fixture for ${sourceDate}: ${error}`);

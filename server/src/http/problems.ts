@@ -14,6 +14,17 @@ export class ProblemError extends Error {
   }
 }
 
+export const PROBLEM_CONTENT_TYPE = 'application/problem+json';
+
+export function formatProblem({ status, message }: ProblemError): string {
+  return JSON.stringify({
+    type: 'about:blank',
+    title: STATUS_CODES[status],
+    status,
+    detail: message,
+  });
+}
+
 function convertToProblem(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
   if (error instanceof URIError) {
@@ -33,14 +44,11 @@ function convertToProblem(error: unknown): ProblemError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const { status, message } = convertToProblem(error);
+    const problem = convertToProblem(error);
     // Only the stack is logged: a database error's other fields can quote the row's values.
-    if (status >= 500 && error instanceof Error) {
+    if (problem.status >= 500 && error instanceof Error) {
       logger.error({ stack: error.stack }, 'Request failed');
     }
-    response
-      .status(status)
-      .type('application/problem+json')
-      .json({ type: 'about:blank', title: STATUS_CODES[status], status, detail: message });
+    response.status(problem.status).type(PROBLEM_CONTENT_TYPE).send(formatProblem(problem));
   };
 }

@@ -27,7 +27,7 @@ interface LoadJob {
   log: IngestLog;
 }
 
-async function computeChecksum(filePath: string): Promise<string> {
+export async function computeChecksum(filePath: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(filePath), hash);
   return hash.digest('hex');

@@ -1,14 +1,11 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { downloadFile, downloadSource } from '../../src/ingest/download.ts';
 import { ingestSource } from '../../src/ingest/ingestSource.ts';
 import { buildRegisterCsv } from '../support/registers.ts';
 import { buildZip } from '../support/tableFiles.ts';
 import { createTestServer, TODAY } from '../support/testServer.ts';
+import { startPublisher } from './publisher.ts';
 import { buildRows, dumpRegister, listRunOutcomes } from './storedData.ts';
 import { writeTemporaryFile } from './temporaryFiles.ts';
 
@@ -16,13 +13,6 @@ const { services, pool } = await createTestServer();
 
 const CSV = buildRegisterCsv('ENG', buildRows(30));
 const LIMITS = { maxBytes: 1024 ** 2, timeoutMs: 10_000 };
-
-async function startPublisher(listener: RequestListener) {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  onTestFinished(() => server.close().closeAllConnections());
-  await once(server, 'listening');
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-}
 
 test('loads a ZIP from a URL without a suffix, dated by Last-Modified', async () => {
   const url = await startPublisher((_request, response) => {

@@ -1,7 +1,5 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { startEntry } from '../support/childProcess.ts';
 import { buildRegisterCsv, loadRegister } from '../support/registers.ts';
 import { createTestServer, TODAY } from '../support/testServer.ts';
 import { buildRows, dumpRegister, findCarrier, listRunOutcomes } from './storedData.ts';
@@ -9,7 +7,6 @@ import { writeTemporaryFile } from './temporaryFiles.ts';
 
 const { services, pool } = await createTestServer();
 
-const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
 const NEXT_ROWS = buildRows(31, { expiryDate: '2032-06-30' });
 
 beforeEach(async () => {
@@ -41,20 +38,17 @@ test('an ingest killed part-way changes nothing, and the next one succeeds', asy
   const filePath = writeTemporaryFile('register.csv', buildRegisterCsv('ENG', NEXT_ROWS));
   const unblock = await blockChangeHistory();
   const args = ['--source', 'ENG', '--file', filePath, '--source-date', TODAY, '--force'];
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/cli/ingest.ts', ...args], {
-    cwd: SERVER_DIRECTORY,
-    env: { DATABASE_URL: services.config.databaseUrl },
-    stdio: 'ignore',
-  });
+  const environment = { DATABASE_URL: services.config.databaseUrl };
+  const { child, exit } = startEntry('src/cli/ingest.ts', environment, args);
   await waitForBlockedBackends(1);
 
   child.kill('SIGKILL');
-  await once(child, 'exit');
+  await exit;
   await unblock();
 
   expect(await dumpRegister(pool)).toEqual(expectedData);
   expect((await loadRegister(services, 'ENG', NEXT_ROWS)).counts.added).toBe(1);
-}, 30_000);
+});
 
 test('an ingest that loses its connection changes nothing and is recorded as failed', async () => {
   const expectedData = await dumpRegister(pool);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 
 /** Returns the path of a file that is deleted when the current test ends. */
-export function writeTemporaryFile(fileName: string, content: string) {
+export function writeTemporaryFile(fileName: string, content: string | Buffer) {
   const directory = mkdtempSync(join(tmpdir(), 'kerbcheck-test-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
   const filePath = join(directory, fileName);

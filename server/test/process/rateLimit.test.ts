@@ -33,3 +33,15 @@ test('without a configured proxy X-Forwarded-For is ignored', async () => {
 
   expect(statuses).toEqual([200, 200, 429]);
 });
+
+test('a request over the limit gets problem details and Retry-After', async () => {
+  const config = { ...services.config, rateLimitPerMinute: 1 };
+  const api = supertest(createApp({ ...services, config }));
+  await api.get('/health');
+
+  const response = await api.get('/health');
+
+  expect(response.type).toBe('application/problem+json');
+  expect(response.body).toMatchObject({ status: 429, title: 'Too Many Requests' });
+  expect(response.headers).toHaveProperty('retry-after');
+});

@@ -6,8 +6,12 @@ import { onTestFinished, vi } from 'vitest';
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Runs an entry file with only the given variables, and kills it when the test ends. */
-export function startEntry(entryPath: string, environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+export function startEntry(
+  entryPath: string,
+  environment: Record<string, string>,
+  args: string[] = [],
+) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...args], {
     cwd: SERVER_DIRECTORY,
     // An empty variable counts as unset, and takes precedence over a developer's .env file.
     env: {

@@ -52,10 +52,11 @@ export async function createTestServer({
     setTime(NOW);
     if (keepsData) return;
     const { rows } = await services.pool.query(
-      `SELECT string_agg(tablename, ', ') AS names FROM pg_tables
+      `SELECT string_agg('DELETE FROM ' || tablename, '; ') AS statements FROM pg_tables
        WHERE schemaname = 'public' AND tablename <> 'migrations'`,
     );
-    await services.pool.query(`TRUNCATE ${rows[0].names}`);
+    // TRUNCATE recreates the files of every table and index, which is slower for so few rows.
+    await services.pool.query(rows[0].statements);
   });
   afterAll(async () => {
     await services.pool.end();
