@@ -20,6 +20,9 @@ const londonTimeFormat = new Intl.DateTimeFormat('en-GB', {
 });
 
 export function getLondonDate(instant: Instant): string {
+  // London is at most an hour ahead of UTC. Skipping Intl matters: each saved row needs this date.
+  const utcDate = new Date(instant);
+  if (utcDate.getUTCHours() < 23) return utcDate.toISOString().slice(0, ISO_DATE_FORMAT.length);
   return formatInTimeZone(instant, LONDON, ISO_DATE_FORMAT);
 }
 

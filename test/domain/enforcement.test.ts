@@ -66,6 +66,43 @@ describe('the enforcement signal', () => {
     expect(enforcement?.title).toBe('Not searched for sole traders');
   });
 
+  it.each(['partnership', 'charity', 'company', 'unknown'] as const)(
+    'does not call an unsearched %s an individual',
+    (businessType) => {
+      const carrier = buildCarrier({ businessType, name: 'Marlow Vale Reuse' });
+
+      const assessment = assessSnapshot({ carrier, enforcementLookupStatus: 'not_applicable' });
+
+      expect(assessment.enforcement?.title).toBe('Not searched for this name');
+      expect(JSON.stringify(assessment)).not.toMatch(/individual|sole trader/i);
+    },
+  );
+
+  it.each([
+    ['nothing', []],
+    ['only an old action', [buildEnforcementAction({ date: '2020-01-01' })]],
+  ])('gives the age of an old file that holds %s in the next step', (_name, enforcement) => {
+    const enforcementSourceDate = { date: '2026-10-03', kind: 'published' } as const;
+
+    const { headline } = assessSnapshot({ enforcement, enforcementSourceDate });
+
+    expect(headline.nextStep).toContain('Enforcement data is 100 days old');
+  });
+
+  it('dates "None found" from an old file', () => {
+    const enforcementSourceDate = { date: '2026-10-03', kind: 'published' } as const;
+
+    expect(assessSnapshot({ enforcementSourceDate }).enforcement?.detail).toBe(
+      'Environment Agency cases only · Data as of 3 Oct 2026',
+    );
+  });
+
+  it('does not mention the age of a file from the last month', () => {
+    const enforcementSourceDate = { date: '2026-12-11', kind: 'published' } as const;
+
+    expect(assessSnapshot({ enforcementSourceDate }).headline.nextStep).not.toContain('days old');
+  });
+
   it.each(['SCO', 'WAL', 'NI'] as const)('is not published for %s', (nation) => {
     expect(assessSnapshot({ carrier: buildCarrier({ nation }) }).enforcement).toMatchObject({
       tone: 'neutral',

@@ -1,5 +1,5 @@
 import type { Carrier, CheckSnapshot, EnforcementAction } from '../../api/types';
-import { formatDate } from '../dates';
+import { countDaysBetween, formatDate } from '../dates';
 import {
   getActionTone,
   getEnforcementTypeLabel,
@@ -11,9 +11,29 @@ import {
   summariseActions,
 } from '../enforcement';
 import { NATION_DETAILS } from '../nations';
-import { joinParts } from '../text';
+import { describeSourceDate } from '../sources';
+import { formatCount, joinParts } from '../text';
 import { createNotCheckedResult } from './notChecked';
 import type { Finding, SignalContext, SignalResult } from './types';
+
+/** The file changes about once a month, so only a greater age is worth a mention. */
+const MAX_UNDATED_SOURCE_AGE_DAYS = 31;
+
+const UNSEARCHED_SOLE_TRADER: SignalResult = {
+  tone: 'neutral',
+  title: 'Not searched for sole traders',
+  detail: 'People share names, so cases are matched to companies only',
+  coverageGap: 'Enforcement records are not searched for sole traders.',
+};
+
+/** A partnership, a charity or any other holder whose name has no legal form. */
+const UNSEARCHED_NAME: SignalResult = {
+  tone: 'neutral',
+  title: 'Not searched for this name',
+  detail:
+    'Others can share it, so cases are matched only to company names, such as those ending in Ltd',
+  coverageGap: 'Enforcement records were not searched for this name.',
+};
 
 function createFinding({ type, date }: EnforcementAction): Finding {
   const label = type === 'notice' ? 'Enforcement notice' : getEnforcementTypeLabel(type);
@@ -56,12 +76,7 @@ function assessUnlinked(carrier: Carrier, snapshot: CheckSnapshot): SignalResult
         coverageGap: 'Enforcement records could not be checked.',
       };
     case 'not_applicable':
-      return {
-        tone: 'neutral',
-        title: `Not searched for ${carrier.businessType === 'sole_trader' ? 'sole traders' : 'individuals'}`,
-        detail: 'People share names, so cases are matched to companies only',
-        coverageGap: 'Enforcement records are not searched for individuals.',
-      };
+      return carrier.businessType === 'sole_trader' ? UNSEARCHED_SOLE_TRADER : UNSEARCHED_NAME;
     case 'searched':
       return snapshot.enforcement.length > 0
         ? {
@@ -73,13 +88,26 @@ function assessUnlinked(carrier: Carrier, snapshot: CheckSnapshot): SignalResult
   }
 }
 
+/** A search of an old file says nothing about the time since, so `result` gains the file's age. */
+function addSourceAge(result: SignalResult, snapshot: CheckSnapshot, today: string): SignalResult {
+  const { enforcementLookupStatus, enforcementSourceDate: sourceDate } = snapshot;
+  if (enforcementLookupStatus !== 'searched' || sourceDate === null) return result;
+  const ageDays = countDaysBetween(sourceDate.date, today);
+  if (ageDays <= MAX_UNDATED_SOURCE_AGE_DAYS) return result;
+  return {
+    ...result,
+    detail: joinParts([result.detail, describeSourceDate(sourceDate)]),
+    coverageGap: `Enforcement data is ${formatCount(ageDays, 'day')} old, so newer cases would not show.`,
+  };
+}
+
 export function assessEnforcement(context: SignalContext): SignalResult {
   const { carrier, snapshot, today, isLoading } = context;
   const actions = snapshot?.enforcement ?? [];
   const linkedResult = assessLinkedActions(actions, today);
   if (carrier.nation === 'ENG') {
     if (snapshot === null) return createNotCheckedResult(isLoading);
-    return linkedResult ?? assessUnlinked(carrier, snapshot);
+    return addSourceAge(linkedResult ?? assessUnlinked(carrier, snapshot), snapshot, today);
   }
   const possibleMatch = actions.length > 0 ? `In England: ${POSSIBLE_MATCH_EXPLANATION}` : null;
   return {

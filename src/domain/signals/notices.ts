@@ -1,10 +1,10 @@
 import type { Carrier } from '../../api/types';
 import { formatDate } from '../dates';
 import { NATION_DETAILS } from '../nations';
+import { isProfessionalCollector, PROFESSIONAL_COLLECTOR_END_DATE } from '../registration';
 
-const PROFESSIONAL_COLLECTOR_END_DATE = '2027-04-01';
-
-export function listNotices({ id, nation }: Carrier, today: string): string[] {
+export function listNotices(carrier: Carrier, today: string): string[] {
+  const { nation } = carrier;
   const { name, isPeriodic } = NATION_DETAILS[nation];
   const notices: string[] = [];
   if (isPeriodic) {
@@ -13,7 +13,7 @@ export function listNotices({ id, nation }: Carrier, today: string): string[] {
   if (nation === 'NI') {
     notices.push('A Northern Ireland registration does not cover England, Scotland or Wales.');
   }
-  if (id.startsWith('SCO-PCT')) {
+  if (isProfessionalCollector(carrier)) {
     const verb = today > PROFESSIONAL_COLLECTOR_END_DATE ? 'ended' : 'end';
     notices.push(
       `Professional collector registrations ${verb} on ${formatDate(PROFESSIONAL_COLLECTOR_END_DATE)}.`,

@@ -1,6 +1,14 @@
+import type { Nation } from '../../api/types';
 import { countDaysBetween, formatDate } from '../dates';
 import { NATION_DETAILS } from '../nations';
-import { describePossibleRenewal, getRegStatus, isExpiredOn } from '../registration';
+import {
+  describePossibleRenewal,
+  getExpiryDate,
+  getRegStatus,
+  isExpiredOn,
+  isProfessionalCollector,
+  PROFESSIONAL_COLLECTOR_END_DATE,
+} from '../registration';
 import { joinSentences } from '../text';
 import type { Chip } from '../tone';
 import type { Headline, SignalContext, SignalResult } from './types';
@@ -29,6 +37,14 @@ function getPossibleRenewal({ carrier, sourceDate }: SignalContext): string | nu
   const { nation, expiryDate, lastSeenDate } = carrier;
   if (expiryDate === null || sourceDate === null || lastSeenDate !== null) return null;
   return describePossibleRenewal(nation, expiryDate, sourceDate);
+}
+
+function assessEndedClass(): RegistrationResult {
+  return createEndedResult(`Ended ${formatDate(PROFESSIONAL_COLLECTOR_END_DATE)}`, null, {
+    title: 'This kind of registration has ended',
+    nextStep:
+      'Ask for their new registration number, or confirm with SEPA before you hand over waste.',
+  });
 }
 
 function assessLapsed(context: SignalContext): RegistrationResult {
@@ -82,15 +98,19 @@ function assessExpiring(context: SignalContext, expiryDate: string): Registratio
   };
 }
 
-function assessCurrent({ carrier }: SignalContext): RegistrationResult {
-  const { nation, tier, expiryDate } = carrier;
-  const result = { chip: { tone: 'success', label: 'Current' }, hasEnded: false } as const;
-  if (expiryDate !== null) {
-    return { ...result, tone: 'success', title: `Current · expires ${formatDate(expiryDate)}` };
-  }
-  if (tier !== 'upper') return { ...result, tone: 'success', title: 'Current · no expiry date' };
+function assessCurrent(expiryDate: string | null): RegistrationResult {
   return {
-    ...result,
+    tone: 'success',
+    title: `Current · ${expiryDate === null ? 'no expiry date' : `expires ${formatDate(expiryDate)}`}`,
+    chip: { tone: 'success', label: 'Current' },
+    hasEnded: false,
+  };
+}
+
+function assessMissingExpiry(nation: Nation): RegistrationResult {
+  return {
+    chip: { tone: 'warning', label: 'No expiry date' },
+    hasEnded: false,
     tone: 'warning',
     title: 'Listed · expiry date not stated',
     detail: 'This kind of registration normally has one',
@@ -100,7 +120,7 @@ function assessCurrent({ carrier }: SignalContext): RegistrationResult {
         tone: 'warning',
         title: 'The register gives no expiry date',
         nextStep: `Check the date on the certificate, or ask ${NATION_DETAILS[nation].regulatorInSentence}.`,
-        chipLabel: 'No expiry date',
+        chipLabel: null,
       },
     ],
   };
@@ -108,10 +128,17 @@ function assessCurrent({ carrier }: SignalContext): RegistrationResult {
 
 export function assessRegistration(context: SignalContext): RegistrationResult {
   const { carrier, today, leadDays } = context;
-  const { expiryDate, lastSeenDate } = carrier;
-  const nextStep = `Don’t hand over waste until ${NATION_DETAILS[carrier.nation].regulatorInSentence} confirms they are registered.`;
+  const { nation, tier, lastSeenDate } = carrier;
+  const expiryDate = getExpiryDate(carrier);
+  const nextStep = `Don’t hand over waste until ${NATION_DETAILS[nation].regulatorInSentence} confirms they are registered.`;
   const status = getRegStatus(carrier, today, leadDays);
-  if (status === 'lapsed') return assessLapsed(context);
+  if (status === 'lapsed') {
+    const hasClassEnded =
+      isProfessionalCollector(carrier) &&
+      expiryDate === PROFESSIONAL_COLLECTOR_END_DATE &&
+      today > expiryDate;
+    return hasClassEnded ? assessEndedClass() : assessLapsed(context);
+  }
   if (status === 'revoked') {
     return createEndedResult('Revoked', null, { title: 'Registration revoked', nextStep });
   }
@@ -120,7 +147,8 @@ export function assessRegistration(context: SignalContext): RegistrationResult {
     const detail = lastSeenDate === null ? null : `Last seen ${formatDate(lastSeenDate)}`;
     return createEndedResult(title, detail, { title, nextStep });
   }
-  return status === 'expiring' && expiryDate !== null
-    ? assessExpiring(context, expiryDate)
-    : assessCurrent(context);
+  if (expiryDate === null) {
+    return tier === 'upper' ? assessMissingExpiry(nation) : assessCurrent(null);
+  }
+  return status === 'expiring' ? assessExpiring(context, expiryDate) : assessCurrent(expiryDate);
 }
