@@ -4,6 +4,11 @@ import { FREE_SAVED_LIMIT } from './limits';
 export type PaywallReason =
   'save' | 'pdf' | 'import' | 'auditPack' | 'discover' | 'recheck' | 'alerts' | 'upgrade';
 
+export const PRO_ENDED_NOTICE = {
+  title: 'Pro has ended',
+  body: 'Your saved carriers stay, but daily re-checks, alerts and export have stopped.',
+};
+
 export const PAYWALL_REASON_MESSAGES: Record<PaywallReason, string> = {
   save: `The free plan saves ${FREE_SAVED_LIMIT} carriers. Pro saves all of yours.`,
   pdf: 'Exporting a dated PDF is part of Pro.',

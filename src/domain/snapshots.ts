@@ -1,5 +1,5 @@
 import type { Carrier, CheckSnapshot } from '../api/types';
-import { getSnapshotCompany, isFetchedLater } from './companies';
+import { getKnownCompany, getSnapshotCompany, isFetchedLater } from './companies';
 
 /** `live` comes from GET /carriers/:id; `stored` from POST /snapshots, which makes no lookup. */
 export type SnapshotOrigin = 'live' | 'stored';
@@ -10,14 +10,18 @@ function isSameHolder(previous: Carrier, incoming: Carrier): boolean {
   return previous.name === incoming.name && companyNumbers.size <= 1;
 }
 
-/** The snapshot to keep when `incoming` arrives. It never loses what is known about the company. */
+/**
+ * The snapshot to keep when `incoming` arrives. Only a newer status, a live answer or a change of
+ * holder replaces what is known about the company; an outage never does.
+ */
 export function mergeSnapshots(
-  previous: CheckSnapshot | null,
+  previous: { carrier: Carrier; snapshot: CheckSnapshot | null },
   incoming: CheckSnapshot,
   origin: SnapshotOrigin,
 ): CheckSnapshot {
-  if (previous === null || !isSameHolder(previous.carrier, incoming.carrier)) return incoming;
-  const previousCompany = getSnapshotCompany(previous);
+  const { carrier, snapshot } = previous;
+  if (!isSameHolder(snapshot?.carrier ?? carrier, incoming.carrier)) return incoming;
+  const previousCompany = getKnownCompany(carrier, snapshot);
   const incomingCompany = getSnapshotCompany(incoming);
   const isUnavailable = incoming.companyLookupStatus === 'unavailable';
   const isPreviousBetter =
@@ -25,9 +29,9 @@ export function mergeSnapshots(
       ? isUnavailable || previousCompany !== null
       : previousCompany !== null && isFetchedLater(previousCompany, incomingCompany);
   if (!isPreviousBetter) return incoming;
-  if (origin === 'live') {
-    return isUnavailable ? { ...incoming, lastKnownCompany: previousCompany } : incoming;
+  if (origin === 'stored' && snapshot && getSnapshotCompany(snapshot) === previousCompany) {
+    const { companyLookupStatus, company, lastKnownCompany } = snapshot;
+    return { ...incoming, companyLookupStatus, company, lastKnownCompany };
   }
-  const { companyLookupStatus, company, lastKnownCompany } = previous;
-  return { ...incoming, companyLookupStatus, company, lastKnownCompany };
+  return isUnavailable ? { ...incoming, lastKnownCompany: previousCompany } : incoming;
 }

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../services/types';
 import { refreshAlerts } from './alerts/thunks';
 import { refreshPushRegistration, syncDevice } from './device/thunks';
 import { selectIsPro } from './pro/selectors';
-import { refreshEntitlement } from './pro/thunks';
+import { notifyProEnded, refreshEntitlement } from './pro/thunks';
 import { refreshSavedCarriers, refreshSavedCarriersIfDue } from './saved/refresh';
 import { connectivityChanged, todayChanged } from './session/slice';
 import { rehydrate } from './storage/thunks';
@@ -15,12 +15,13 @@ import { sendUsageCounts, trackEvent } from './usage/thunks';
 const RETRY_INTERVAL_MS = 60_000;
 
 /** Brings the phone and the server up to date with each other. */
-function synchronise(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+function syncWithServer(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     if (!(await dispatch(rehydrate()))) return;
     void dispatch(refreshPushRegistration());
     await dispatch(refreshEntitlement());
-    await dispatch(syncDevice());
+    // The server also refuses a purchase that it cannot verify yet, so it is asked again.
+    await dispatch(syncDevice(getState().pro.refusedToken === null ? 'lazy' : 'forced'));
     await Promise.all([dispatch(refreshAlerts()), dispatch(refreshSavedCarriersIfDue())]);
   };
 }
@@ -51,7 +52,7 @@ function watchConnectivity(): AppThunk<Unsubscribe> {
         if (isOnline === getState().session.isOnline) return;
         dispatch(connectivityChanged(isOnline));
         dispatch(isOnline ? onOnline() : onOffline());
-        if (isOnline) void dispatch(synchronise());
+        if (isOnline) void dispatch(syncWithServer());
       }
       function readConnectivity(): void {
         void network.getIsOnline().then(updateConnectivity);
@@ -76,14 +77,14 @@ export function startForegroundLifecycle(): AppThunk<Unsubscribe> {
       dispatch(watchLondonDate()),
       dispatch(watchConnectivity()),
       appActivity.onChange((isInForeground) => {
-        void (isInForeground ? dispatch(synchronise()) : dispatch(sendUsageCounts()));
+        void (isInForeground ? dispatch(syncWithServer()) : dispatch(sendUsageCounts()));
       }),
       billing.onEntitlementChange(() => void dispatch(refreshEntitlement())),
       push.onReceive(() => void dispatch(refreshAlerts())),
       () => clearInterval(retryTimer),
     ];
     dispatch(trackEvent('app_opened'));
-    void dispatch(synchronise());
+    void dispatch(syncWithServer());
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }
@@ -93,8 +94,13 @@ export function runBackgroundRefresh(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { persistence }) => {
     if (!(await dispatch(rehydrate()))) return false;
     await dispatch(refreshEntitlement());
-    const syncFailure = await dispatch(syncDevice());
-    if (!selectIsPro(getState())) return persistence.flush();
+    // The server can end Pro while nothing on the phone changes.
+    const syncFailure = await dispatch(syncDevice('forced'));
+    if (!selectIsPro(getState())) {
+      // The task is unregistered when Pro ends, so this notifies once.
+      await dispatch(notifyProEnded());
+      return persistence.flush();
+    }
     // Alerts go first, because the system can end the task before a long list has refreshed.
     const alertsFailure = await dispatch(refreshAlerts());
     const refreshOutcome = await dispatch(refreshSavedCarriers());

@@ -106,7 +106,10 @@ describe('listCompanyFlags', () => {
 });
 
 describe('mergeSnapshots', () => {
-  const previous = buildSnapshot({ company: dissolvedCompany });
+  const previous = {
+    carrier: buildCarrier(),
+    snapshot: buildSnapshot({ company: dissolvedCompany }),
+  };
 
   it.each([
     ['an older status', { company: buildCompany({ fetchedAt: EARLIER }) }],

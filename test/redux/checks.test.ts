@@ -107,6 +107,40 @@ describe('useCarrierCheck', () => {
     expect(result.current.assessment?.headline.title).toBe('Company dissolved');
   });
 
+  it.each([
+    ['a live "not matched" answer', ['not_matched']],
+    ['a live "not matched" answer and a later outage', ['not_matched', 'unavailable']],
+  ] as const)('clears a wrongly matched company after %s', async (_name, lookupStatuses) => {
+    const company = buildCompany({ status: 'dissolved' });
+    const matchedRow = buildCarrier({ companyStatus: company });
+    const services = createTestServices({
+      snapshots: [buildSnapshot({ carrier: matchedRow, company })],
+    });
+    const { result } = await renderCheck(services, matchedRow);
+
+    for (const companyLookupStatus of lookupStatuses) {
+      services.backend.data.snapshots = [buildSnapshot({ companyLookupStatus })];
+      act(() => result.current.recheck());
+      await flushPromises();
+    }
+
+    expect(result.current.assessment?.headline.tone).toBe('success');
+  });
+
+  it('keeps a dissolution that only a search row reported during an outage', async () => {
+    const services = createTestServices();
+    const { result, store } = await renderCheck(services);
+    const companyStatus = buildCompany({ status: 'dissolved', fetchedAt: '2027-01-11T10:00:00Z' });
+    services.backend.data.recentCarriers = [buildCarrier({ companyStatus })];
+    await act(() => store.dispatch(api.endpoints.listRecent.initiate()));
+    services.backend.data.snapshots = [buildSnapshot({ companyLookupStatus: 'unavailable' })];
+
+    act(() => result.current.recheck());
+    await flushPromises();
+
+    expect(result.current.assessment?.headline.title).toBe('Company dissolved');
+  });
+
   it('records one check, however often the carrier is re-checked', async () => {
     const services = createTestServices();
     const { result } = await renderCheck(services);

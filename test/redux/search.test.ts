@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import type { Nation } from '../../src/api/types';
 import { useHistory } from '../../src/redux/history/hooks';
 import { useCarrierSearch } from '../../src/redux/search/useCarrierSearch';
-import { buildCarrier, buildCarriers, buildSnapshot } from '../support/builders';
+import { buildCarrier, buildCarriers, buildSearchPage, buildSnapshot } from '../support/builders';
 import { createTestServices, type TestServices } from '../support/createTestServices';
 import { flushPromises, renderAppHook } from '../support/startStore';
 
@@ -104,6 +104,21 @@ describe('useCarrierSearch', () => {
     services.backend.holdNextResponse('GET /search');
 
     await submitQuery(query);
+
+    expect(result.current).toMatchObject({ status: 'loading', page: null });
+  });
+
+  it('does not keep the firm of another number while loading', async () => {
+    const services = createServices();
+    services.backend.setHandler('GET /search', () => ({
+      status: 200,
+      body: buildSearchPage({ queryType: 'number' }),
+    }));
+    const { result, submitQuery } = await renderSearch(services);
+    await submitQuery('CBDU900412');
+    services.backend.holdNextResponse('GET /search');
+
+    await submitQuery('CBDU900413');
 
     expect(result.current).toMatchObject({ status: 'loading', page: null });
   });

@@ -4,8 +4,9 @@ import { api } from '../../src/api/api';
 import { selectSavedIds, selectSavedRows } from '../../src/redux/saved/selectors';
 import { saveNote } from '../../src/redux/saved/thunks';
 import { leadDaysChanged } from '../../src/redux/settings/slice';
+import { deleteDeviceData } from '../../src/redux/settings/thunks';
 import { useStorageProblems } from '../../src/redux/storage/hooks';
-import { getBackupKey, KEY_PREFIXES, KEYS } from '../../src/redux/storage/keys';
+import { FORMAT_VERSION, getBackupKey, KEY_PREFIXES, KEYS } from '../../src/redux/storage/keys';
 import type { AppStore } from '../../src/redux/store';
 import { buildCarrier, buildCarriers, buildSnapshot } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
@@ -135,6 +136,39 @@ describe('a corrupt key', () => {
     const { backend } = await restartWithCorruptKeys([savedKey, checkKey]);
 
     expect(backend.getDevice()?.watchlist).toEqual([otherCarrier.id, carrier.id]);
+  });
+});
+
+describe('a value in a newer format', () => {
+  const newerKey = savedKey.replace(`/v${FORMAT_VERSION}/`, `/v${FORMAT_VERSION + 1}/`);
+  const newerText = '{"carrierId":"ENG-CBDU900412","tags":["Site B"]}';
+
+  async function startWithNewerValue() {
+    const services = createTestServices();
+    services.storage.values.set(newerKey, newerText);
+    return { services, store: await startStore(services) };
+  }
+
+  it('is preserved when the same carrier is saved', async () => {
+    const { services, store } = await startWithNewerValue();
+
+    await saveAndSync(store, [carrier]);
+
+    expect(services.storage.values.get(newerKey)).toBe(newerText);
+  });
+
+  it('is not reported as damaged', async () => {
+    const { store } = await startWithNewerValue();
+
+    expect(store.getState().storage.problem).toBeNull();
+  });
+
+  it('is deleted with the rest of the device’s data', async () => {
+    const { services, store } = await startWithNewerValue();
+
+    await store.dispatch(deleteDeviceData());
+
+    expect(services.storage.values.has(newerKey)).toBe(false);
   });
 });
 

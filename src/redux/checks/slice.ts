@@ -1,13 +1,14 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { api } from '../../api/api';
-import type { Carrier, CheckSnapshot } from '../../api/types';
+import type { Carrier, CheckSnapshot, SnapshotList } from '../../api/types';
 import { mergeSnapshots, type SnapshotOrigin } from '../../domain/snapshots';
 import { historyCleared } from '../history/slice';
 import { carriersSaved } from '../saved/slice';
 import type { Check } from '../storage/schemas';
-import { deviceDataDeleted, stateRehydrated } from '../storage/slice';
+import { deviceDataDeleted, savedChecksRehydrated, stateRehydrated } from '../storage/slice';
+import { restoreChecks } from './restore';
 
 type ChecksState = Record<string, Check>;
 
@@ -19,12 +20,13 @@ function getPreviousCheck(state: ChecksState, carrierId: string): Check | undefi
 }
 
 function storeSnapshot(state: ChecksState, snapshot: CheckSnapshot, origin: SnapshotOrigin): void {
-  const previous = getPreviousCheck(state, snapshot.carrierId)?.snapshot ?? null;
+  const previous = getPreviousCheck(state, snapshot.carrierId);
   // A slow batch can arrive after the same carrier was checked on Result.
-  if (origin === 'stored' && previous && previous.takenAt > snapshot.takenAt) return;
+  if (origin === 'stored' && previous?.snapshot && previous.snapshot.takenAt > snapshot.takenAt)
+    return;
   state[snapshot.carrierId] = {
     carrier: snapshot.carrier,
-    snapshot: mergeSnapshots(previous, snapshot, origin),
+    snapshot: previous ? mergeSnapshots(previous, snapshot, origin) : snapshot,
   };
 }
 
@@ -48,18 +50,16 @@ export const checksSlice = createSlice({
     carrierNotFound(state, { payload: carrier }: PayloadAction<Carrier>) {
       state[carrier.id] ??= { carrier: { ...carrier, regStatus: 'removed' }, snapshot: null };
     },
+    snapshotListsReceived(state, { payload: lists }: PayloadAction<SnapshotList[]>) {
+      for (const { snapshots, unknownCarrierIds } of lists) {
+        for (const snapshot of snapshots) storeSnapshot(state, snapshot, 'stored');
+        for (const carrierId of unknownCarrierIds) markRemoved(state, carrierId);
+      }
+    },
   },
   extraReducers: (builder) => {
     const { endpoints } = api;
     builder
-      .addCase(stateRehydrated, (state, { payload }) => {
-        const { checks, saved } = payload;
-        const fallbacks = Object.entries(saved).map(([id, { carrier }]): [string, Check] => [
-          id,
-          { carrier, snapshot: null },
-        ]);
-        return { ...Object.fromEntries(fallbacks), ...checks, ...original(state) };
-      })
       .addCase(deviceDataDeleted, () => initialState)
       .addCase(historyCleared, (state, { payload: { unsavedCarrierIds } }) => {
         for (const carrierId of unsavedCarrierIds) delete state[carrierId];
@@ -67,15 +67,14 @@ export const checksSlice = createSlice({
       .addCase(carriersSaved, (state, { payload }) => {
         for (const { carrier } of payload) state[carrier.id] ??= { carrier, snapshot: null };
       })
+      .addMatcher(isAnyOf(stateRehydrated, savedChecksRehydrated), (state, { payload }) =>
+        restoreChecks(original(state) ?? initialState, payload),
+      )
       .addMatcher(endpoints.getCarrier.matchFulfilled, (state, { payload }) => {
         storeSnapshot(state, payload, 'live');
       })
       .addMatcher(endpoints.getCarrier.matchRejected, (state, { payload, meta }) => {
         if (payload?.kind === 'not_found') markRemoved(state, meta.arg.originalArgs);
-      })
-      .addMatcher(endpoints.listSnapshots.matchFulfilled, (state, { payload }) => {
-        for (const snapshot of payload.snapshots) storeSnapshot(state, snapshot, 'stored');
-        for (const carrierId of payload.unknownCarrierIds) markRemoved(state, carrierId);
       })
       .addMatcher(endpoints.searchCarriers.matchFulfilled, (state, { payload, meta }) => {
         // When a further page arrives, the payload repeats the earlier, older ones.
@@ -101,4 +100,4 @@ export const checksSlice = createSlice({
   },
 });
 
-export const { carrierNotFound } = checksSlice.actions;
+export const { carrierNotFound, snapshotListsReceived } = checksSlice.actions;

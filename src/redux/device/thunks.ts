@@ -5,6 +5,7 @@ import { getFailure, type ApiFailure } from '../../api/failure';
 import type { NotificationPermission } from '../../services/types';
 import { selectIsPro } from '../pro/selectors';
 import { notificationPermissionChanged } from '../session/slice';
+import { selectIsStorageReady } from '../storage/slice';
 import type { AppThunk } from '../types';
 import { selectDeviceUpdate } from './selectors';
 import { pushTokenChanged } from './slice';
@@ -20,8 +21,9 @@ type SyncMode = 'lazy' | 'required' | 'forced';
 export function syncDevice(mode: SyncMode = 'lazy'): AppThunk<Promise<ApiFailure | null>> {
   return (dispatch, getState, { mutexes }) =>
     mutexes.device.runExclusive(async (): Promise<ApiFailure | null> => {
+      await mutexes.rehydration.waitForUnlock();
       const { stored, syncedUpdate } = getState().device;
-      if (stored === null) return { kind: 'storage' };
+      if (stored === null || !selectIsStorageReady(getState())) return { kind: 'storage' };
       const update = selectDeviceUpdate(getState());
       if (mode === 'lazy' && !stored.isRegistered && update.watchlist.length === 0) return null;
       if (mode !== 'forced' && isEqual(update, syncedUpdate)) return null;

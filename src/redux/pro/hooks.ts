@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import type { Entitlement, Plan } from '../../services/types';
 import { useAppSelector } from '../hooks';
-import { selectIsPro } from './selectors';
+import { selectHasProEnded, selectIsPro } from './selectors';
 
 export function useIsPro(): boolean {
   return useAppSelector(selectIsPro);
@@ -13,9 +13,10 @@ export type ProStatus = { kind: 'free' | 'ended' } | { kind: 'active'; entitleme
 
 export function useProStatus(): ProStatus {
   const isPro = useIsPro();
-  const { entitlement, hasEverBeenPro } = useAppSelector((state) => state.pro);
+  const hasEnded = useAppSelector(selectHasProEnded);
+  const entitlement = useAppSelector((state) => state.pro.entitlement);
   if (isPro && entitlement) return { kind: 'active', entitlement };
-  return { kind: hasEverBeenPro ? 'ended' : 'free' };
+  return { kind: hasEnded ? 'ended' : 'free' };
 }
 
 /** `loaded` with no plans means that the store sells none; `failed`, that it did not answer. */

@@ -1,8 +1,10 @@
+import { PRO_ENDED_NOTICE } from '../../domain/pro';
 import type { Entitlement, PlanId } from '../../services/types';
 import { syncDevice } from '../device/thunks';
+import { selectSavedIds } from '../saved/selectors';
 import type { AppThunk } from '../types';
 import { trackEvent } from '../usage/thunks';
-import { selectIsPro } from './selectors';
+import { selectHasProEnded, selectIsPro } from './selectors';
 import { entitlementChanged } from './slice';
 
 /** `refused`: the store reported a purchase that the server did not accept. */
@@ -46,5 +48,15 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
     const entitlement = await billing.getEntitlement().catch(() => previous);
     // Closing the purchase sheet also triggers this refresh, and its answer predates the purchase.
     if (getState().pro.entitlement === previous) dispatch(entitlementChanged(entitlement));
+  };
+}
+
+/** Tells a user who relies on alerts that they have stopped, since silence would read as no news. */
+export function notifyProEnded(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services: { push } }) => {
+    const state = getState();
+    if (!selectHasProEnded(state) || selectSavedIds(state).length === 0) return;
+    if ((await push.getPermission()) !== 'granted') return;
+    await push.showLocal({ ...PRO_ENDED_NOTICE, target: null });
   };
 }

@@ -2,7 +2,9 @@ import { chunk } from 'es-toolkit/array';
 
 import { api, UNTRACKED } from '../../api/api';
 import { getFailure } from '../../api/failure';
+import type { SnapshotList } from '../../api/types';
 import { FREE_SAVED_LIMIT } from '../../domain/limits';
+import { snapshotListsReceived } from '../checks/slice';
 import { selectIsPro } from '../pro/selectors';
 import type { AppThunk, RootState } from '../types';
 import { selectSavedIds } from './selectors';
@@ -10,6 +12,9 @@ import { savedRefreshFinished, savedRefreshStarted } from './slice';
 
 /** Small enough for a response to arrive within the timeout on a weak signal. */
 const CARRIERS_PER_REQUEST = 200;
+
+/** Each update sorts and stores the whole list, so one per request would take quadratic time. */
+const MAX_STORE_UPDATE_COUNT = 5;
 
 const AUTOMATIC_REFRESH_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -23,14 +28,24 @@ function selectCanRefresh(state: RootState): boolean {
 /** Resolves to the number of carriers that could not be fetched. */
 function fetchSnapshots(carrierIds: string[]): AppThunk<Promise<number>> {
   return async (dispatch) => {
+    const batches = chunk(carrierIds, CARRIERS_PER_REQUEST);
+    const listsPerUpdate = Math.ceil(batches.length / MAX_STORE_UPDATE_COUNT);
+    const lists: SnapshotList[] = [];
     let fetchedCount = 0;
-    for (const batch of chunk(carrierIds, CARRIERS_PER_REQUEST)) {
-      const { error } = await dispatch(api.endpoints.listSnapshots.initiate(batch, UNTRACKED));
-      const failureKind = getFailure(error)?.kind;
-      if (failureKind === undefined) fetchedCount += batch.length;
+    for (const batch of batches) {
+      const { data, error } = await dispatch(
+        api.endpoints.listSnapshots.initiate(batch, UNTRACKED),
+      );
+      if (data) {
+        lists.push(data);
+        fetchedCount += batch.length;
+      }
+      if (lists.length === listsPerUpdate) dispatch(snapshotListsReceived(lists.splice(0)));
       // Each remaining batch would wait for the same failure.
+      const failureKind = getFailure(error)?.kind;
       if (failureKind === 'offline' || failureKind === 'timeout') break;
     }
+    dispatch(snapshotListsReceived(lists));
     return carrierIds.length - fetchedCount;
   };
 }

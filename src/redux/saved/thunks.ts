@@ -68,7 +68,8 @@ export function undoRemoveCarrier(removed: SavedCarrier): AppThunk {
 
 /** Resolves to whether the note reached storage. */
 export function saveNote(carrierId: string, note: string): AppThunk<Promise<boolean>> {
-  return (dispatch) => {
+  return async (dispatch) => {
+    if (!(await dispatch(rehydrate()))) return false;
     dispatch(noteChanged({ carrierId, note }));
     return dispatch(flushStorage());
   };

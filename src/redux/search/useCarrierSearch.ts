@@ -45,8 +45,11 @@ function mergePages(pages: SearchPage[] = []): SearchPage | null {
   };
 }
 
-function hasSameStart(first: string, second: string): boolean {
-  return first.toLowerCase().startsWith(second.slice(0, MIN_QUERY_LENGTH).toLowerCase());
+/** Whether the previous query's results can stay on screen while `typedQuery` loads. */
+function canKeepResults(page: SearchPage & { query: string }, typedQuery: string): boolean {
+  // A number that differs by one digit is usually another firm.
+  if (page.results.length === 0 || page.queryType === 'number') return false;
+  return page.query.toLowerCase().startsWith(typedQuery.slice(0, MIN_QUERY_LENGTH).toLowerCase());
 }
 
 function useRecordSearch(query: string, nation: Nation | null, page: SearchPage | undefined): void {
@@ -81,10 +84,9 @@ export function useCarrierSearch(typedQuery: string, nation: Nation | null): Car
 
   const status = getStatus();
   const latestPage = useMemo(() => mergePages(data?.pages), [data]);
+  const firstPage = data?.pages[0];
   const canKeepPreviousPage =
-    status === 'loading' &&
-    latestPage?.results.length !== 0 &&
-    hasSameStart(data?.pages[0]?.query ?? '', trimmedQuery);
+    status === 'loading' && firstPage !== undefined && canKeepResults(firstPage, trimmedQuery);
   const cachedRows = useAppSelector((state) =>
     status === 'failed' ? selectCachedRows(state, query, nation) : NO_ROWS,
   );

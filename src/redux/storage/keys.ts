@@ -1,5 +1,8 @@
-/** The version is part of every key, so a build never reads or overwrites another format. */
-const ROOT = 'kerbcheck/v1/';
+/** Part of every key, so a build never reads or overwrites a value in another format. */
+export const FORMAT_VERSION = 1;
+
+const NAMESPACE = 'kerbcheck/';
+const ROOT = `${NAMESPACE}v${FORMAT_VERSION}/`;
 
 export const KEYS = {
   device: `${ROOT}device`,
@@ -11,7 +14,7 @@ export const KEYS = {
 };
 
 export const KEY_PREFIXES = {
-  root: ROOT,
+  anyVersion: NAMESPACE,
   saved: `${ROOT}saved/`,
   check: `${ROOT}check/`,
   record: `${ROOT}record/`,

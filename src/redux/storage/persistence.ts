@@ -88,7 +88,7 @@ export function createPersistence(
     erase: (resetState) =>
       runExclusive(async () => {
         const keys = await storage.getAllKeys();
-        await removeKeys(keys.filter((key) => key.startsWith(KEY_PREFIXES.root)));
+        await removeKeys(keys.filter((key) => key.startsWith(KEY_PREFIXES.anyVersion)));
         resetState();
       }),
   };

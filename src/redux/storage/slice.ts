@@ -1,11 +1,12 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StoredState } from './readStoredState';
+import type { StoredChecks, StoredState } from './readStoredState';
 
 export type StorageProblem = 'read_failed' | 'write_failed' | 'unreadable_data';
 
 interface StorageState {
-  status: 'loading' | 'ready' | 'failed';
+  /** `partial`: the screens can show, but nothing is written until the saved checks are read. */
+  status: 'loading' | 'partial' | 'ready' | 'failed';
   /** The latest problem, until it has been shown to the user. */
   problem: StorageProblem | null;
 }
@@ -13,6 +14,8 @@ interface StorageState {
 const initialState: StorageState = { status: 'loading', problem: null };
 
 export const stateRehydrated = createAction<StoredState>('storage/stateRehydrated');
+
+export const savedChecksRehydrated = createAction<StoredChecks>('storage/savedChecksRehydrated');
 
 /** Carries the new install's identity. */
 export const deviceDataDeleted = createAction<StoredState['device']>('storage/deviceDataDeleted');
@@ -30,7 +33,9 @@ export const storageSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(stateRehydrated, () => ({ status: 'ready', problem: null }));
+    builder
+      .addCase(stateRehydrated, () => ({ status: 'partial', problem: null }))
+      .addCase(savedChecksRehydrated, () => ({ status: 'ready', problem: null }));
   },
   selectors: { selectIsStorageReady: (state) => state.status === 'ready' },
 });
