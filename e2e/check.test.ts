@@ -5,6 +5,7 @@ import { addCalendarDays, getToday, systemClock } from '../server/src/clock.ts';
 import { formatDate } from '../src/domain/dates.ts';
 import { COLOR_SCHEMES } from '../src/theme/colors.ts';
 import { getButton, goBack, openResult } from './support/accountSteps.ts';
+import { convertToRgb } from './support/colors.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
 
 const { openApp, setFaults } = await createTestBrowser();
@@ -25,10 +26,6 @@ async function readTopResult(page: Page, query: string): Promise<string> {
   await page.getByRole('searchbox').fill(query);
   await page.getByRole('heading', { name: /^\d+ match/ }).waitFor();
   return page.getByRole('button', { name: ' · ' }).first().innerText();
-}
-
-function convertToRgb(hexColor: string): string {
-  return `rgb(${Buffer.from(hexColor.slice(1), 'hex').join(', ')})`;
 }
 
 test('acceptance check 1: a fresh install that is offline shows an empty history and a banner', async () => {

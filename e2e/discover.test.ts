@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import { NAMED_FIRMS } from '../server/dev/fixtures/namedCases.ts';
+import { COLOR_SCHEMES } from '../src/theme/colors.ts';
 import { getButton, openTab, purchasePlan } from './support/accountSteps.ts';
+import { convertToRgb } from './support/colors.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
+
+const SPACING_BELOW_LABEL = 4;
 
 const { openApp } = await createTestBrowser();
 
@@ -41,4 +45,19 @@ test('a linked enforcement action opens its carrier’s Result', async () => {
   await getButton(page, /^FENWARREN METALS LIMITED/).click();
 
   await expect.poll(() => page.getByRole('heading', { name }).isVisible()).toBe(true);
+});
+
+// The chart library rotates a horizontal chart by fixed offsets, which an upgrade can change.
+test('the longest bar lies beneath its label and is as wide', async () => {
+  const { page } = await openDiscover();
+  const accentColor = convertToRgb(COLOR_SCHEMES.light.accent);
+  const card = page.getByRole('heading', { name: 'Registrations by nation' }).locator('../../..');
+
+  const label = await card.getByLabel(/^England: /).boundingBox();
+  const bar = await card.locator(`[style*="${accentColor}"]`).first().boundingBox();
+
+  if (!label || !bar) throw new Error('The nation chart has no label or no bar');
+  expect(bar.x).toBeCloseTo(label.x, 0);
+  expect(bar.y - (label.y + label.height)).toBeCloseTo(SPACING_BELOW_LABEL, 0);
+  expect(bar.width / label.width).toBeCloseTo(1, 1);
 });

@@ -31,6 +31,6 @@ export function FigureLine({ figure }: { figure: Figure }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },
+  line: { flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 1 },
 });

@@ -42,7 +42,9 @@ export function ShareChart({ figures }: { figures: readonly KnownFigure[] }): Re
         {figures.map((figure, index) => (
           <View key={figure.label} style={styles.legendEntry}>
             <View style={[styles.swatch, { backgroundColor: sliceColors[index] }]} />
-            <FigureLine figure={figure} />
+            <View style={styles.legendText}>
+              <FigureLine figure={figure} />
+            </View>
           </View>
         ))}
       </Column>
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
   },
   legend: { flexGrow: 1, flexShrink: 1 },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  legendText: { flex: 1 },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: SWATCH_SIZE / 2 },
 });
