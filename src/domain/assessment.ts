@@ -51,7 +51,7 @@ function createSignal(kind: SignalKind, result: SignalResult): Signal {
 }
 
 /** The tier and activities of a registration that has ended permit nothing. */
-function neutralise({ title }: SignalResult): SignalResult {
+function neutraliseResult({ title }: SignalResult): SignalResult {
   return { tone: 'neutral', title };
 }
 
@@ -96,8 +96,8 @@ export function assessCarrier(input: AssessmentInput): Assessment {
 
   const registration = assessRegistration(context);
   const { hasEnded } = registration;
-  const tier = hasEnded ? neutralise(assessTier(carrier)) : assessTier(carrier);
-  const activity = hasEnded ? neutralise(assessActivity(carrier)) : assessActivity(carrier);
+  const tier = hasEnded ? neutraliseResult(assessTier(carrier)) : assessTier(carrier);
+  const activity = hasEnded ? neutraliseResult(assessActivity(carrier)) : assessActivity(carrier);
   const enforcement = assessEnforcement(context);
   const company = assessCompany(context);
 

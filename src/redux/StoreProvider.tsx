@@ -7,7 +7,7 @@ import { useAppSelector } from './hooks';
 import { startForegroundLifecycle } from './lifecycle';
 import { getAppStore } from './store';
 
-/** Holds the screens back, so that none shows an empty state for data that is still loading. */
+/** Delays the screens, so that none shows an empty state for data that is still loading. */
 function RehydrationGate({ children }: { children: ReactNode }): ReactNode {
   return useAppSelector((state) => state.storage.status === 'loading') ? null : children;
 }

@@ -3,7 +3,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { getLondonDate, getNextLondonMidnight } from '../domain/dates';
 import type { Unsubscribe } from '../services/types';
 import { refreshAlerts } from './alerts/thunks';
-import { refreshPushRegistration, syncDevice } from './device/thunks';
+import { refreshPushRegistration, resyncDevice, syncDevice } from './device/thunks';
 import { selectIsPro } from './pro/selectors';
 import { notifyProEnded, refreshEntitlement } from './pro/thunks';
 import { refreshSavedCarriers, refreshSavedCarriersIfDue } from './saved/refresh';
@@ -21,7 +21,7 @@ function syncWithServer(): AppThunk<Promise<void>> {
     void dispatch(refreshPushRegistration());
     await dispatch(refreshEntitlement());
     // The server also refuses a purchase that it cannot verify yet, so it is asked again.
-    await dispatch(syncDevice(getState().pro.refusedToken === null ? 'lazy' : 'forced'));
+    await dispatch(getState().pro.refusedToken === null ? syncDevice() : resyncDevice());
     await Promise.all([dispatch(refreshAlerts()), dispatch(refreshSavedCarriersIfDue())]);
   };
 }
@@ -95,7 +95,7 @@ export function runBackgroundRefresh(): AppThunk<Promise<boolean>> {
     if (!(await dispatch(rehydrate()))) return false;
     await dispatch(refreshEntitlement());
     // The server can end Pro while nothing on the phone changes.
-    const syncFailure = await dispatch(syncDevice('forced'));
+    const syncFailure = await dispatch(resyncDevice());
     if (!selectIsPro(getState())) {
       // The task is unregistered when Pro ends, so this notifies once.
       await dispatch(notifyProEnded());

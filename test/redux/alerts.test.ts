@@ -1,6 +1,7 @@
 import { useNotificationOpen, useUnreadAlertCount } from '../../src/redux/alerts/hooks';
 import { markAlertsRead, refreshAlerts } from '../../src/redux/alerts/thunks';
-import { buildAlert, buildCarrier, NOW } from '../support/builders';
+import { selectSavedRows } from '../../src/redux/saved/selectors';
+import { buildAlert, buildCarrier, buildSnapshot, NOW } from '../support/builders';
 import { startWithSavedCarriers } from '../support/savedCarriers';
 import { flushPromises, renderAppHook, startStore } from '../support/startStore';
 
@@ -86,17 +87,42 @@ describe('the inbox', () => {
     expect(store.getState().alerts.inbox).toMatchObject([{ read: true }]);
   });
 
-  it('opens and marks read the alert whose notification launched the app', async () => {
-    const { services } = await startWithAlerts([alert, buildAlert({ id: 'alert-2' })]);
+  it('opens the alert whose notification launched the app', async () => {
+    const { services } = await startWithAlerts();
     const onOpen = jest.fn();
     services.push.open(target);
 
+    await renderAppHook(() => useNotificationOpen(onOpen), services);
+
+    expect(onOpen.mock.calls).toEqual([[target]]);
+  });
+
+  it('marks read the alert whose notification launched the app', async () => {
+    const { services } = await startWithAlerts([alert, buildAlert({ id: 'alert-2' })]);
+    services.push.open(target);
+
     const { result } = await renderAppHook(() => {
-      useNotificationOpen(onOpen);
+      useNotificationOpen(() => undefined);
       return useUnreadAlertCount();
     }, services);
 
-    expect(onOpen.mock.calls).toEqual([[target]]);
     expect(result.current).toBe(1);
+  });
+});
+
+describe('an alert that is newer than the snapshot', () => {
+  it('re-checks its saved carrier', async () => {
+    const { store, services, backend } = await startWithSavedCarriers([buildCarrier()], {
+      isPro: true,
+    });
+    const createdAt = '2027-01-11T10:00:00.000Z';
+    const carrier = buildCarrier({ regStatus: 'revoked' });
+    backend.data.snapshots = [buildSnapshot({ carrier, takenAt: createdAt })];
+    backend.data.alerts = [buildAlert({ kind: 'removed', createdAt })];
+
+    services.push.receive();
+    await flushPromises();
+
+    expect(selectSavedRows(store.getState())[0]?.assessment.headline.tone).toBe('danger');
   });
 });

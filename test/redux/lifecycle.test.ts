@@ -76,11 +76,9 @@ describe('the background task', () => {
     expect(services.backgroundTask.setEnabled.mock.calls.flat()).toEqual([false, true, false]);
   });
 
-  it('stores fresh snapshots and notifies with no screen mounted', async () => {
+  it('stores fresh snapshots with no screen mounted', async () => {
     const { services, backend } = await startWithSavedCarriers([carrier], { isPro: true });
-    services.push.setOptions({ permission: 'granted' });
     backend.data.snapshots = [revokedSnapshot];
-    backend.data.alerts = [buildAlert()];
 
     const isSuccessful = await createAppStore(services).dispatch(runBackgroundRefresh());
 
@@ -88,6 +86,15 @@ describe('the background task', () => {
     const state = (await startStore(services)).getState();
     expect(isSuccessful).toBe(true);
     expect(selectSavedRows(state)).toMatchObject([{ snapshot: revokedSnapshot }]);
+  });
+
+  it('notifies of a new alert with no screen mounted', async () => {
+    const { services, backend } = await startWithSavedCarriers([carrier], { isPro: true });
+    services.push.setOptions({ permission: 'granted' });
+    backend.data.alerts = [buildAlert()];
+
+    await createAppStore(services).dispatch(runBackgroundRefresh());
+
     expect(services.push.localNotifications).toHaveLength(1);
   });
 

@@ -83,13 +83,22 @@ describe('handover records', () => {
     ]);
   });
 
-  it('are not added when the write fails, and never evicted to make room', async () => {
+  it('are not added when the write fails', async () => {
     const services = await createServicesWithTwoRecords();
     const store = await startStore(services);
     services.storage.capacity = services.storage.getSize();
 
     expect(await store.dispatch(addRecord(handover))).toBeNull();
     expect(store.getState().storage.problem).toBe('write_failed');
+  });
+
+  it('are never evicted to make room', async () => {
+    const services = await createServicesWithTwoRecords();
+    const store = await startStore(services);
+    services.storage.capacity = services.storage.getSize();
+
+    await store.dispatch(addRecord(handover));
+
     expect((await readRecordsAfterRestart(services)).records).toHaveLength(2);
   });
 

@@ -1,5 +1,6 @@
 import { api } from '../../src/api/api';
 import { carrierViewed } from '../../src/redux/history/slice';
+import { runBackgroundRefresh } from '../../src/redux/lifecycle';
 import { selectIsPro } from '../../src/redux/pro/selectors';
 import { selectSavedIds } from '../../src/redux/saved/selectors';
 import { diagnosticsToggled } from '../../src/redux/settings/slice';
@@ -13,7 +14,7 @@ import { flushPromises, startStore } from '../support/startStore';
 const carrier = buildCarrier();
 
 describe('clearHistory', () => {
-  it('leaves no trace of an opened carrier, and keeps a saved one', async () => {
+  it('leaves no trace of an opened carrier', async () => {
     const { store, services, backend } = await startWithSavedCarriers([carrier]);
     const openedCarrier = buildCarrier({ regNumber: 'CBDU900154' });
     backend.data.snapshots.push(buildSnapshot({ carrier: openedCarrier }));
@@ -25,6 +26,13 @@ describe('clearHistory', () => {
     await flushPromises();
 
     expect([...services.storage.values].join()).not.toContain(openedCarrier.id);
+  });
+
+  it('keeps a saved carrier’s snapshot', async () => {
+    const { store } = await startWithSavedCarriers([carrier]);
+
+    store.dispatch(clearHistory());
+
     expect(store.getState().checks[carrier.id]?.snapshot).toEqual(buildSnapshot());
   });
 });
@@ -39,7 +47,7 @@ describe('deleteDeviceData', () => {
     expect(await store.dispatch(deleteDeviceData())).toEqual({ kind: 'storage' });
   });
 
-  it('deletes the install on the server and its data on the phone, but keeps Pro', async () => {
+  it('deletes the install on the server and its data on the phone', async () => {
     const { store, services, backend } = await startWithSavedCarriers([carrier], { isPro: true });
     const installId = store.getState().device.stored?.installId ?? '';
 
@@ -50,7 +58,23 @@ describe('deleteDeviceData', () => {
     expect(backend.data.devices.size).toBe(0);
     expect(storedText).not.toContain(installId);
     expect(storedText).not.toContain(carrier.id);
+  });
+
+  it('keeps Pro', async () => {
+    const { store } = await startWithSavedCarriers([carrier], { isPro: true });
+
+    await store.dispatch(deleteDeviceData());
+
     expect(selectIsPro(store.getState())).toBe(true);
+  });
+
+  it('is not undone on the server by the background task', async () => {
+    const { store, backend } = await startWithSavedCarriers([carrier], { isPro: true });
+    await store.dispatch(deleteDeviceData());
+
+    await store.dispatch(runBackgroundRefresh());
+
+    expect(backend.data.devices.size).toBe(0);
   });
 
   it('deletes nothing when the server cannot be reached', async () => {

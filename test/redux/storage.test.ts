@@ -188,7 +188,7 @@ describe('full storage', () => {
     expect(selectSavedIds((await startStore(services)).getState())).toEqual([carrier.id]);
   });
 
-  it('takes back a save that could not be written, and keeps the others', async () => {
+  it('rolls back only the save that could not be written', async () => {
     const { store, services, backend } = await startWithSavedCarriers([carrier]);
     services.storage.isWriteFailing = true;
 

@@ -2,6 +2,7 @@ import { api, UNTRACKED } from '../../api/api';
 import { getFailure, type ApiFailure } from '../../api/failure';
 import { describeNotification } from '../../domain/alerts';
 import { selectIsPro } from '../pro/selectors';
+import { refreshOutdatedSnapshots } from '../saved/refresh';
 import type { AppThunk } from '../types';
 import { alertsNotified, alertsRead } from './slice';
 
@@ -44,6 +45,7 @@ export function refreshAlerts(): AppThunk<Promise<ApiFailure | null>> {
       await dispatch(sendPendingReads());
       const { error } = await dispatch(api.endpoints.listAlerts.initiate(undefined, UNTRACKED));
       if (error) return getFailure(error);
+      void dispatch(refreshOutdatedSnapshots());
       // If the notification fails, its alerts stay unnotified and the next refresh tries again.
       await dispatch(notifyUnpushedAlerts()).catch(() => undefined);
       return null;

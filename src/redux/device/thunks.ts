@@ -32,6 +32,12 @@ export function syncDevice(mode: SyncMode = 'lazy'): AppThunk<Promise<ApiFailure
     });
 }
 
+/** Asks the server about the purchase again, without registering an install that has saved nothing. */
+export function resyncDevice(): AppThunk<Promise<ApiFailure | null>> {
+  return (dispatch, getState) =>
+    dispatch(syncDevice(getState().device.stored?.isRegistered ? 'forced' : 'lazy'));
+}
+
 /** Reads the notification permission, which the user can change in the system settings. */
 export function refreshPushRegistration(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { push } }) => {

@@ -2,7 +2,7 @@ import { FREE_SAVED_LIMIT } from '../../domain/limits';
 import { selectSavedIds } from '../saved/selectors';
 import type { RootState } from '../types';
 
-/** The store's word stands until the server refuses it, so a purchase works at once and offline. */
+/** The store's entitlement is trusted until the server refuses it, so a purchase works at once and offline. */
 export function selectIsPro({ pro: { entitlement, refusedToken } }: RootState): boolean {
   return entitlement !== null && entitlement.purchaseToken !== refusedToken;
 }

@@ -41,7 +41,7 @@ export function restorePurchase(): AppThunk<Promise<RestoreOutcome>> {
     );
 }
 
-/** Asks the store. If it cannot be reached, the last known entitlement stands. */
+/** Asks the store. If it cannot be reached, the last known entitlement is kept. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { billing } }) => {
     const previous = getState().pro.entitlement;

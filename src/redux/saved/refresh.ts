@@ -65,14 +65,24 @@ export function refreshSavedCarriers(): AppThunk<Promise<RefreshOutcome>> {
     });
 }
 
-/** Completes the carriers that were saved from an import or while offline. */
-export function refreshMissingSnapshots(): AppThunk<Promise<void>> {
+/** Without a re-check, Saved would stay green beside an alert about the same carrier. */
+function selectOutdatedIds(state: RootState): string[] {
+  const getTakenAt = (id: string): string => state.checks[id]?.snapshot?.takenAt ?? '';
+  const alertedIds = new Set(
+    state.alerts.inbox
+      .filter((alert) => alert.createdAt > getTakenAt(alert.carrierId))
+      .map((alert) => alert.carrierId),
+  );
+  return selectSavedIds(state).filter((id) => getTakenAt(id) === '' || alertedIds.has(id));
+}
+
+/** Re-checks the saved carriers that have no snapshot, or an alert that is newer than it. */
+export function refreshOutdatedSnapshots(): AppThunk<Promise<void>> {
   return (dispatch, getState, { mutexes }) =>
     mutexes.saved.runExclusive(async () => {
+      await mutexes.rehydration.waitForUnlock();
       const state = getState();
-      if (!selectCanRefresh(state)) return;
-      const carrierIds = selectSavedIds(state).filter((id) => !state.checks[id]?.snapshot);
-      await dispatch(fetchSnapshots(carrierIds));
+      if (selectCanRefresh(state)) await dispatch(fetchSnapshots(selectOutdatedIds(state)));
     });
 }
 
@@ -84,6 +94,6 @@ export function refreshSavedCarriersIfDue(): AppThunk<Promise<unknown>> {
       lastRefresh?.failedCount === 0 &&
       clock.now().getTime() - Date.parse(lastRefresh.finishedAt) < AUTOMATIC_REFRESH_INTERVAL_MS;
     const isDue = selectIsPro(getState()) && !isRecent && !isRefreshing;
-    return isDue ? dispatch(refreshSavedCarriers()) : dispatch(refreshMissingSnapshots());
+    return isDue ? dispatch(refreshSavedCarriers()) : dispatch(refreshOutdatedSnapshots());
   };
 }

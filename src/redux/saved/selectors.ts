@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit/array';
 
 import type { Carrier, CheckSnapshot } from '../../api/types';
 import { assessCarrier, type Assessment } from '../../domain/assessment';
+import { getExpiryDate } from '../../domain/registration';
 import type { Check, SavedCarrier } from '../storage/schemas';
 import type { RootState } from '../types';
 
@@ -24,7 +25,7 @@ const getSavedRow = weakMapMemoize(
 );
 
 function getUrgentExpiryDate({ assessment, carrier }: SavedRow): string {
-  return assessment.chips[0]?.tone === 'warning' ? (carrier.expiryDate ?? '') : '';
+  return assessment.chips[0]?.tone === 'warning' ? (getExpiryDate(carrier) ?? '') : '';
 }
 
 /** Worst first. Within a rank, the first to expire among those expiring, then by name. */

@@ -7,7 +7,7 @@ import type { SavedCarrier } from '../storage/schemas';
 import { flushStorage, rehydrate } from '../storage/thunks';
 import type { AppThunk } from '../types';
 import { trackEvent } from '../usage/thunks';
-import { refreshMissingSnapshots } from './refresh';
+import { refreshOutdatedSnapshots } from './refresh';
 import { selectSavedIds } from './selectors';
 import { carriersRemoved, carriersSaved, noteChanged, truncateNote } from './slice';
 
@@ -45,7 +45,7 @@ export function saveCarriers(
     });
     dispatch(carriersSaved(addedNotes));
     dispatch(trackEvent('carrier_saved'));
-    void dispatch(refreshMissingSnapshots());
+    void dispatch(refreshOutdatedSnapshots());
     return 'saved';
   };
 }
