@@ -1,3 +1,4 @@
+import type { Browser } from 'playwright-core';
 import { afterAll, afterEach, inject } from 'vitest';
 import { launchBrowser, openNewInstall } from './browser.ts';
 import type { Install, InstallOptions } from './browser.ts';
@@ -6,6 +7,7 @@ import type { DevControls } from './devControls.ts';
 import type { Environment } from './environment.ts';
 
 export interface TestBrowser extends DevControls {
+  browser: Browser;
   environment: Environment;
   openApp(options?: InstallOptions): Promise<Install>;
 }
@@ -24,6 +26,7 @@ export async function createTestBrowser(): Promise<TestBrowser> {
 
   return {
     ...controls,
+    browser,
     environment,
     openApp: (options) => openNewInstall(browser, environment, options),
   };

@@ -1,0 +1,77 @@
+import type { Page } from 'playwright-core';
+import { NAMED_FIRMS } from '../../../server/dev/fixtures/namedCases.ts';
+import { getButton, goBack, openResult, waitForText } from '../../support/accountSteps.ts';
+import { failRequests, stallRequests } from '../pageFaults.ts';
+import type { Scenario } from '../scenario.ts';
+
+async function searchFor(page: Page, query: string, expectedText: string | RegExp): Promise<void> {
+  await page.getByRole('searchbox').fill(query);
+  await waitForText(page, expectedText);
+}
+
+export const SCENARIOS: Scenario[] = [
+  {
+    name: 'search',
+    steps: {
+      'first-use': (page) =>
+        page
+          .getByRole('progressbar')
+          .waitFor({ state: 'detached' })
+          .then(() => waitForText(page, 'No searches yet')),
+      results: (page) => searchFor(page, 'marlow vale', /^\d+ matches/),
+      'near-matches': (page) => searchFor(page, 'glenara', /near match/),
+      'long-name': (page) => searchFor(page, 'wessendale', NAMED_FIRMS.longName.name),
+      empty: (page) => searchFor(page, 'CBDU900999', 'No registered carrier found'),
+      async history(page) {
+        for (const firm of [NAMED_FIRMS.expiredYesterday, NAMED_FIRMS.allClear]) {
+          await openResult(page, firm);
+          await waitForText(page, /^Checked today/);
+          await goBack(page);
+        }
+        await searchFor(page, '', 'Your history');
+      },
+      async 'server-error'(page) {
+        await failRequests(page, '/search');
+        await searchFor(page, 'tern point', 'Couldn’t reach Kerbcheck');
+      },
+      async 'retry-failed'(page) {
+        await failRequests(page, '/search');
+        await getButton(page, 'Retry').click();
+        await waitForText(page, 'Ask the regulator instead');
+      },
+      async 'offline-cached'(page) {
+        await page.context().setOffline(true);
+        await searchFor(page, 'marlow', 'may be out of date');
+      },
+      'offline-history': (page) => searchFor(page, '', 'Your history'),
+      async loading(page) {
+        await page.context().setOffline(false);
+        await stallRequests(page, '/search', 'loading');
+        await searchFor(page, 'quillon', 'Searching…');
+      },
+    },
+  },
+  {
+    name: 'search-offline',
+    isScreenshotOnly: true,
+    installOptions: { isOffline: true },
+    steps: {
+      'first-use': (page) => waitForText(page, 'You’re offline'),
+      uncached: (page) => searchFor(page, 'marlow', 'Retry'),
+    },
+  },
+  {
+    name: 'search-network',
+    isScreenshotOnly: true,
+    steps: {
+      async slow(page) {
+        await stallRequests(page, '/search', 'slow');
+        await searchFor(page, 'marlow', 'taking longer than usual');
+      },
+      async timeout(page) {
+        await stallRequests(page, '/search', 'timeout');
+        await searchFor(page, 'quillon', 'That took too long');
+      },
+    },
+  },
+];
