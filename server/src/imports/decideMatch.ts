@@ -7,7 +7,7 @@ import { buildNumberKey } from '../text/registrationNumbers.ts';
 import { compareNames } from './nameComparison.ts';
 import type { ImportInput, ImportRow } from './schemas.ts';
 
-export type MatchDecision = Pick<ImportRow, 'matchStatus' | 'candidates'>;
+type MatchDecision = Pick<ImportRow, 'matchStatus' | 'candidates'>;
 
 function decideAmong(confirmed: Carrier[], candidates: Carrier[]): MatchDecision {
   if (confirmed.length === 1) return { matchStatus: 'matched', candidates: confirmed };

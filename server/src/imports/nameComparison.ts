@@ -9,7 +9,7 @@ import { splitBusinessName } from '../text/names.ts';
  * `similar`: it adds words or has typing errors, so it may be another firm.
  */
 const NAME_RELATIONS = ['same', 'shortened', 'similar', 'different'] as const;
-export type NameRelation = (typeof NAME_RELATIONS)[number];
+type NameRelation = (typeof NAME_RELATIONS)[number];
 
 function containsAll(words: string[], requiredWords: string[]): boolean {
   return requiredWords.every((word) => words.includes(word));

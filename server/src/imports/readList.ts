@@ -11,11 +11,14 @@ import type { ListRow } from './matchList.ts';
 import { MAX_IMPORT_ROW_COUNT } from './schemas.ts';
 import type { ImportInput } from './schemas.ts';
 
-const MAX_EXPANDED_BYTES = 20 * 1024 ** 2;
+/** Twice the XML of a workbook with 5,000 rows and 30 columns. */
+const MAX_EXPANDED_BYTES = 16 * 1024 ** 2;
 const MAX_CELL_LENGTH = 300;
 const MAX_COLUMN_COUNT = 100;
 /** A CSV export puts an apostrophe before text that a spreadsheet would run as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
+/** Excel's delimiter declaration, or the Markdown fence around pasted text. */
+const FORMATTING_LINE = /^(sep=.?|```\w*)$/;
 
 function createRowLimitError(): ProblemError {
   return new ProblemError(
@@ -24,12 +27,12 @@ function createRowLimitError(): ProblemError {
   );
 }
 
-function cleanRow({ rowNumber, cells }: TableRow): TableRow {
+function trimRow({ rowNumber, cells }: TableRow): TableRow {
   return {
     rowNumber,
     cells: cells
       .slice(0, MAX_COLUMN_COUNT)
-      .map((cell) => cleanCell(cell.slice(0, MAX_CELL_LENGTH)).replace(FORMULA_GUARD, '')),
+      .map((cell) => cell.slice(0, MAX_CELL_LENGTH).trim().replace(FORMULA_GUARD, '')),
   };
 }
 
@@ -44,16 +47,17 @@ async function readRows(content: Buffer): Promise<TableRow[]> {
   try {
     for await (const batch of readTable(content, options)) {
       if (rows.length + batch.length > maxRowCount) throw createRowLimitError();
-      rows.push(...batch.map(cleanRow));
+      rows.push(...batch.map(trimRow));
     }
   } catch (error) {
     throw error instanceof TableError ? new ProblemError(422, error.message) : error;
   }
-  return rows;
+  return rows.filter(({ cells }) => !FORMATTING_LINE.test(cells.join('')));
 }
 
 /** Reads each field from its column, or from the unlabelled cells if it has no column. */
-function readInput({ cells }: TableRow, columnIndexes: ListHeader['columnIndexes']): ImportInput {
+function readInput(row: TableRow, columnIndexes: ListHeader['columnIndexes']): ImportInput {
+  const cells = row.cells.map(cleanCell);
   const labelledIndexes = Object.values(columnIndexes);
   const inferred = inferInput(cells.filter((_cell, index) => !labelledIndexes.includes(index)));
   const getLabelled = (field: keyof ImportInput): string | null =>
@@ -68,7 +72,8 @@ function readInput({ cells }: TableRow, columnIndexes: ListHeader['columnIndexes
     regNumber: prefixedNumber ?? labelledNumber ?? (name ? null : inferred.regNumber),
     name,
     postcode: getLabelled('postcode') ?? inferred.postcode,
-    note: getLabelled('note'),
+    // A note is never matched, so it keeps its line breaks and emoji joiners.
+    note: row.cells[columnIndexes.note ?? -1] || null,
   };
 }
 

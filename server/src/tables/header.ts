@@ -17,17 +17,13 @@ export function buildLabelKey(label: string): string {
   return label.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-export function listFields<Field extends string>(record: Partial<Record<Field, unknown>>): Field[] {
-  return Object.keys(record) as Field[];
-}
-
 function mapColumns<Field extends string>(
   cells: string[],
   aliases: ColumnAliases<Field>,
 ): Header<Field>['columnIndexes'] {
   const labelKeys = cells.map(buildLabelKey);
   const columnIndexes: Header<Field>['columnIndexes'] = {};
-  for (const field of listFields(aliases)) {
+  for (const field of Object.keys(aliases) as Field[]) {
     const columnIndex = aliases[field]
       .map((alias) => labelKeys.indexOf(buildLabelKey(alias)))
       .find((index) => index >= 0);

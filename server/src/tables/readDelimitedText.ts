@@ -14,6 +14,17 @@ const MIN_WIDE_ROW_CELL_COUNT = 6;
 
 type ParsedChunk = Papa.ParseResult<string[]>;
 
+/** Papa Parse takes one kind of line break for a file, and PostgreSQL cannot store NUL. */
+async function* normaliseText(texts: AsyncIterable<string>): AsyncGenerator<string> {
+  let followsCarriageReturn = false;
+  for await (const rawText of texts) {
+    const text = rawText.replaceAll('\0', '');
+    const startIndex = followsCarriageReturn && text.startsWith('\n') ? 1 : 0;
+    followsCarriageReturn = text.endsWith('\r');
+    yield text.slice(startIndex).replace(/\r\n?/g, '\n');
+  }
+}
+
 /** Title rows and commas in addresses mislead the library's guess, so a known header outranks it. */
 function selectDelimiter(text: string, aliases: ColumnAliases<string>): string {
   const options = { preview: HEADER_SEARCH_ROW_COUNT, skipEmptyLines: true };
@@ -79,7 +90,7 @@ export async function* readDelimitedText(
   let terminatedLength = 0;
 
   async function* measureText(): AsyncGenerator<string> {
-    for await (const text of decodeText(bytes)) {
+    for await (const text of normaliseText(decodeText(bytes))) {
       const lineBreakIndex = text.lastIndexOf('\n');
       if (lineBreakIndex >= 0) terminatedLength = textLength + lineBreakIndex + 1;
       textLength += text.length;

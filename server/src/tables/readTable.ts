@@ -10,7 +10,7 @@ import { isWorkbook, readWorkbook } from './readWorkbook.ts';
 import { formatMegabytes, TableError } from './table.ts';
 import type { TableRow } from './table.ts';
 
-export interface TableOptions {
+interface TableOptions {
   /** The limit for the file, and for a CSV file inside a ZIP once expanded. */
   maxBytes: number;
   /** The limit for an XLSX file's expanded XML, which is held in memory. */

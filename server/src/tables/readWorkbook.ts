@@ -9,6 +9,8 @@ import { hasContent, TableError } from './table.ts';
 import type { TableRow } from './table.ts';
 
 const BYTES_PER_ALLOCATED_CELL = 8;
+/** A cover sheet can hold one known label, but a row with two is a header. */
+const MIN_TABLE_COLUMN_COUNT = 2;
 const DAMAGED_WORKBOOK_MESSAGE = 'The XLSX file is damaged. Save it again, or as CSV.';
 const ROW_OR_CELL_TAG = /<(?:[^\s<>:]+:)?(row|c)\b([^<]*)/g;
 const REFERENCE_ATTRIBUTE = /\br\s*=\s*["']([A-Z]*)([^"']*)/;
@@ -87,17 +89,17 @@ async function parseSheets(workbook: Buffer): Promise<Sheet[]> {
 }
 
 function selectSheet(sheets: Sheet[], aliases: ColumnAliases<string>): Sheet | undefined {
-  const columnCounts = sheets.map((sheet) => countMappedColumns(findHeader(sheet.rows, aliases)));
-  const maxColumnCount = Math.max(...columnCounts);
-  const bestSheets = sheets.filter((_sheet, index) => columnCounts[index] === maxColumnCount);
-  if (maxColumnCount > 0 && bestSheets.length > 1) {
-    const names = bestSheets.map((sheet) => sheet.name).join(', ');
+  const countColumns = ({ rows }: Sheet): number => countMappedColumns(findHeader(rows, aliases));
+  const minColumnCount = Math.min(Math.max(...sheets.map(countColumns)), MIN_TABLE_COLUMN_COUNT);
+  const tableSheets = sheets.filter((sheet) => countColumns(sheet) >= minColumnCount);
+  if (tableSheets.length > 1) {
+    const names = tableSheets.map((sheet) => sheet.name).join(', ');
     throw new TableError(`Several sheets hold a table (${names}). Put all the rows on one sheet.`);
   }
-  return bestSheets[0];
+  return tableSheets[0];
 }
 
-/** Returns the rows of the sheet whose header best fits `aliases`, else of the first with rows. */
+/** Returns the rows of the sheet whose header fits `aliases`. Throws if several could hold rows. */
 export async function readWorkbook(
   archive: Archive,
   maxBytes: number,

@@ -26,6 +26,8 @@ test.each([
     }),
   ],
   ['no header in an XLSX file', buildWorkbook({ List: [[1, ...Object.values(TERN)]] })],
+  ["Excel's separator line", 'sep=;\nTern Skips Ltd;CBDU900412;LS10 2RU'],
+  ['a Markdown fence', '```csv\nTern Skips Ltd,CBDU900412,LS10 2RU\n```'],
   ['no header', '1\tCBDU900412\tTern Skips Ltd\tLS10 2RU'],
   ['a value that looks like a heading', 'Tern Skips Ltd,Carrier,CBDU900412,LS10 2RU'],
   ['pasted prose', '1. Tern Skips Ltd (Licence No. CBDU900412) LS10 2RU'],
@@ -59,6 +61,14 @@ test('a note loses the apostrophe that guarded it in an export', async () => {
   expect(row.input.note).toBe('=gate code');
 });
 
+test('a note keeps its line breaks and emoji', async () => {
+  const note = 'Gate 2\nAsk for Siân 👩‍🔧';
+
+  const [row] = await importList(`Name,Note\nTern Skips,"${note}"`);
+
+  expect(row.input.note).toBe(note);
+});
+
 test('5,000 rows are accepted', async () => {
   expect(await importList(`Supplier\n${'Tern Skips\n'.repeat(5000)}`)).toHaveLength(5000);
 });
@@ -69,6 +79,21 @@ test.each([
   ['an empty body', '', 422, 'empty'],
   ['a header alone', 'Supplier,WCL', 422, 'no rows'],
   ['an XLSX bomb', buildWorkbook({ List: [['x'.repeat(21 * 1024 ** 2)]] }), 422, 'expands to'],
+  [
+    'two sheets without a header',
+    buildWorkbook({ North: [['Tern Skips']], South: [['Heron Hire']] }),
+    422,
+    'Several sheets',
+  ],
+  [
+    'two sheets with different headers',
+    buildWorkbook({
+      North: [['Supplier', 'WCL', 'Postcode'], Object.values(TERN)],
+      South: [['Supplier', 'WCL'], ['Heron Hire']],
+    }),
+    422,
+    'Several sheets',
+  ],
   ['a PDF', '%PDF-1.7', 422, 'PDF'],
 ])('%s is rejected with its cause', async (_form, content, expectedStatus, expectedCause) => {
   const response = await postList(content);

@@ -47,11 +47,14 @@ describe('formats', () => {
     expect(await readCells(content)).toEqual(CELLS);
   });
 
-  test('decodes Windows-1252 whose first accent is far into the file', async () => {
-    const content = iconv.encode(`${'Plain Ltd\n'.repeat(20_000)}Café Ltd\n`, 'windows-1252');
+  test.each(['windows-1252', 'utf-8', 'utf-16'] as const)(
+    'decodes %s whose first accent is far into the file',
+    async (encoding) => {
+      const content = iconv.encode(`${'Plain Ltd\n'.repeat(20_000)}Café Ltd\n`, encoding);
 
-    expect((await readCells(content)).at(-1)).toEqual(['Café Ltd']);
-  });
+      expect((await readCells(content)).at(-1)).toEqual(['Café Ltd']);
+    },
+  );
 
   test('reads text that starts like a bitmap', async () => {
     expect(await readCells('BM Skips Ltd\n')).toEqual([['BM Skips Ltd']]);
