@@ -17,7 +17,7 @@ import { createFakePushSender } from './pushSender.fake.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
 import type { SeedOutcome } from './seed/seedDatabase.ts';
 
-export interface DevServer {
+interface DevServer {
   url: string;
   seedOutcome: SeedOutcome;
   close(): Promise<void>;

@@ -11,7 +11,7 @@ const DRAIN_TIMEOUT_MS = 10_000;
 /** Longer than the usual 60 seconds of a proxy, which otherwise reuses a socket as we close it. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Refuses new connections and waits for the requests in progress. */
   close(): Promise<void>;

@@ -11,7 +11,7 @@ import type { PushCounts } from './deliverPushes.ts';
 
 const COMPANY_STATUS_MAX_AGE_MS = millisecondsInDay;
 
-export interface RecheckSummary extends PushCounts {
+interface RecheckSummary extends PushCounts {
   /** The distinct carriers on Pro watchlists. */
   carrierCount: number;
   alertCount: number;

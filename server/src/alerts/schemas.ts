@@ -18,7 +18,6 @@ const alertKindSchema = z
     'new_enforcement',
   ])
   .meta({ id: 'AlertKind' });
-export type AlertKind = z.infer<typeof alertKindSchema>;
 
 const alertFactsSchema = z
   .object({

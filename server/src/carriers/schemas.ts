@@ -67,7 +67,6 @@ const changeKindSchema = z
     'listed_again',
   ])
   .meta({ id: 'ChangeKind' });
-export type ChangeKind = z.infer<typeof changeKindSchema>;
 
 const registerChangeSchema = z
   .object({

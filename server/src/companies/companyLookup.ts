@@ -10,7 +10,7 @@ import type { CompanyServices, LookupOutcome } from './companyUpdates.ts';
 import { getMatchablePostcode } from './nameMatching.ts';
 import type { CompanyLookupStatus, CompanyStatus } from './schemas.ts';
 
-export interface CompanyLookup {
+interface CompanyLookup {
   companyLookupStatus: CompanyLookupStatus;
   company: CompanyStatus | null;
   lastKnownCompany: CompanyStatus | null;

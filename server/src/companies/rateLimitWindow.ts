@@ -3,7 +3,7 @@ import type { Clock } from '../clock.ts';
 /** Companies House allows 600 requests in each window. */
 const WINDOW_MS = 5 * 60_000;
 
-export interface RateLimitWindow {
+interface RateLimitWindow {
   recordResponse(response: Response): void;
   /** Returns the time until the reset if at most `reservedCount` requests remain, otherwise 0. */
   getPauseMs(reservedCount: number): number;

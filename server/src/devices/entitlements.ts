@@ -2,7 +2,7 @@ import type { Services } from '../services.ts';
 
 type EntitlementServices = Pick<Services, 'pool' | 'clock' | 'logger' | 'entitlementVerifier'>;
 
-export interface Entitlement {
+interface Entitlement {
   /** Null if the verifier is unavailable, in which case the stored value stands. */
   isPro: boolean | null;
   verificationDueAt: Date | null;

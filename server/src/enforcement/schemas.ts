@@ -35,4 +35,3 @@ export const enforcementLookupStatusSchema = z
     id: 'EnforcementLookupStatus',
     description: '`not_applicable`: the holder may be a person, and people are never matched.',
   });
-export type EnforcementLookupStatus = z.infer<typeof enforcementLookupStatusSchema>;

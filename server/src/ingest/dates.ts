@@ -45,7 +45,7 @@ export function parseCalendarDate(text: string): string | null {
   return isValid(date) && date.getFullYear() >= 1000 ? format(date, 'yyyy-MM-dd') : null;
 }
 
-export interface DateParser {
+interface DateParser {
   parseDate: (field: string, text: string) => string | null;
   /** Throws if the file's dates are month first, since those up to the 12th were misread. */
   rejectMonthFirstDates: () => void;

@@ -8,7 +8,7 @@ import { parseCalendarDate } from './dates.ts';
 import { RejectionError } from './rejections.ts';
 import type { SourceId } from './schemas.ts';
 
-export interface DownloadLimits {
+interface DownloadLimits {
   maxBytes: number;
   timeoutMs: number;
 }

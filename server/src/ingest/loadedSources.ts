@@ -2,7 +2,7 @@ import type { Queryable } from '../database/pool.ts';
 import { NATIONS } from './schemas.ts';
 import type { Nation, RegisterDates, SourceDate, SourceId } from './schemas.ts';
 
-export interface LoadedSource {
+interface LoadedSource {
   sourceDate: SourceDate;
   firstSourceDate: string;
 }

@@ -9,11 +9,10 @@ export const SOURCE_IDS = [...NATIONS, 'enforcement', 'companies'] as const;
 export const sourceIdSchema = z.enum(SOURCE_IDS).meta({ id: 'SourceId' });
 export type SourceId = z.infer<typeof sourceIdSchema>;
 
-export const sourceDateKindSchema = z.enum(['published', 'loaded']).meta({
+const sourceDateKindSchema = z.enum(['published', 'loaded']).meta({
   id: 'SourceDateKind',
   description: '`loaded` is the date on which the file was first loaded, not its publication date.',
 });
-export type SourceDateKind = z.infer<typeof sourceDateKindSchema>;
 
 export const sourceDateSchema = z
   .object({ date: calendarDateSchema, kind: sourceDateKindSchema })

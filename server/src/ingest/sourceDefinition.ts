@@ -12,7 +12,6 @@ export type StagingValue = string | number | boolean | null | readonly string[];
 export type IngestCounts = Record<string, number>;
 
 export interface InvalidRow {
-  rowNumber: number;
   message: string;
   /** Identify the stored records that keep their previous state. */
   keys: string[];

@@ -16,7 +16,7 @@ import type { SourceSettings } from './sourceSettings.ts';
 /** Parsing a workbook takes about ten times its XML's size in memory. */
 const MAX_WORKBOOK_BYTES = 128 * 1024 ** 2;
 
-export interface StagingJob {
+interface StagingJob {
   filePath: string;
   definition: SourceDefinition;
   settings: SourceSettings;
@@ -60,7 +60,7 @@ function formatBatch(rows: TableRow[], mapping: ColumnMapping, job: StagingJob):
     } catch (error) {
       if (!(error instanceof InvalidValueError)) throw error;
       const keys = definition.listInvalidRowKeys?.(fields, cells) ?? [];
-      log.addInvalidRow({ rowNumber, message: error.describeAtLine(rowNumber), keys });
+      log.addInvalidRow({ message: error.describeAtLine(rowNumber), keys });
     }
   }
   return lines.join('');

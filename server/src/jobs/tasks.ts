@@ -26,13 +26,13 @@ const ingestPayloadSchema = z.object({ source: sourceIdSchema });
 
 /**
  * Runs resumable work with a signal that aborts after `timeoutMs` or on shutdown. After the timeout
- * the next scheduled run resumes it. After a shutdown the job fails, so that it is retried at once.
+ * a later run resumes it. After a shutdown the job fails, so that it is retried at once.
  */
 async function runWithTimeout(
   { abortSignal }: JobHelpers,
   timeoutMs: number,
   run: (options: { signal: AbortSignal }) => Promise<unknown>,
-): Promise<void> {
+): Promise<{ hasTimedOut: boolean }> {
   // Node 20 can garbage-collect an AbortSignal.timeout() that only AbortSignal.any() refers to.
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), timeoutMs);
@@ -42,6 +42,7 @@ async function runWithTimeout(
     clearTimeout(timer);
   }
   abortSignal.throwIfAborted();
+  return { hasTimedOut: timeout.signal.aborted };
 }
 
 export function createTaskList(services: Services): TaskList {
@@ -81,19 +82,21 @@ export function createTaskList(services: Services): TaskList {
       await enqueueFollowUps(helpers);
     },
 
-    fetch_enforcement_details: (_payload, helpers) =>
-      runWithTimeout(helpers, ENFORCEMENT_DETAILS_TIMEOUT_MS, (options) =>
+    async fetch_enforcement_details(_payload, helpers) {
+      await runWithTimeout(helpers, ENFORCEMENT_DETAILS_TIMEOUT_MS, (options) =>
         fetchEnforcementDetails(services, options),
-      ),
+      );
+    },
 
     compute_statistics: () => computeStatistics(services),
 
-    run_recheck: (_payload, helpers) =>
-      runWithTimeout(helpers, RECHECK_TIMEOUT_MS, async (options) => {
+    async run_recheck(_payload, helpers) {
+      const { hasTimedOut } = await runWithTimeout(helpers, RECHECK_TIMEOUT_MS, async (options) => {
         logger.info(await runRecheck(services, options), 'Re-check finished');
-        // Another run makes the remaining lookups and sends the alerts that they raise.
-        if (options.signal.aborted) await enqueueFollowUps(helpers, ['run_recheck']);
-      }),
+      });
+      // Another run makes the remaining lookups and sends the alerts that they raise.
+      if (hasTimedOut) await enqueueFollowUps(helpers, ['run_recheck']);
+    },
 
     async deliver_pushes() {
       const { failedPushCount } = await deliverPushes(services);
@@ -109,9 +112,10 @@ export function createTaskList(services: Services): TaskList {
       await deleteUnlistedCarriers(services);
     },
 
-    cross_check_companies: (_payload, helpers) =>
-      runWithTimeout(helpers, CROSS_CHECK_TIMEOUT_MS, (options) =>
+    async cross_check_companies(_payload, helpers) {
+      await runWithTimeout(helpers, CROSS_CHECK_TIMEOUT_MS, (options) =>
         crossCheckCompanies(services, options),
-      ),
+      );
+    },
   };
 }

@@ -1,32 +1,27 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { startFakeCompaniesHouse } from '../../dev/fakeCompaniesHouse.ts';
+import { beforeEach, describe, expect, it } from 'vitest';
 import type { FakeCompany } from '../../dev/fakeCompaniesHouse.ts';
 import { createFakePushSender } from '../../dev/pushSender.fake.ts';
 import { runRecheck } from '../../src/alerts/recheck.ts';
 import type { Alert } from '../../src/alerts/schemas.ts';
 import { createCompaniesHouseClient } from '../../src/companies/companiesHouseClient.ts';
-import { createDeviceTestServer, OTHER_INSTALL_ID } from '../support/devices.ts';
+import { createCompaniesTestServer } from '../support/companiesHouse.ts';
+import { OTHER_INSTALL_ID } from '../support/devices.ts';
 import { loadRegister } from '../support/registers.ts';
 
 const COMPANY = { companyNumber: '09000001', name: 'BRINDLE SKIPS LTD' };
 const COMPANY_FACTS = { companyName: COMPANY.name, companyNameDiffers: false };
 const TWO_DAYS_LATER = '2027-01-13T09:00:00Z';
 
-const companiesHouse = await startFakeCompaniesHouse();
-const { api, services, setTime, putDevice, listAlerts } = await createDeviceTestServer({
-  environment: { COMPANIES_HOUSE_BASE_URL: companiesHouse.url, COMPANIES_HOUSE_API_KEY: 'key' },
-});
-services.companiesHouse.waitForJobInterval = () => Promise.resolve();
+const { api, services, setTime, putDevice, listAlerts, companiesHouse, getRequestCount } =
+  await createCompaniesTestServer();
 
 beforeEach(async () => {
-  companiesHouse.setFault(null);
   await loadRegister(services, 'ENG', [
     { ...COMPANY, regNumber: 'CBDU1' },
     { ...COMPANY, regNumber: 'CBDU2', expiryDate: '2027-01-31' },
   ]);
   await putDevice({ watchlist: ['ENG-CBDU1'] });
 });
-afterAll(() => companiesHouse.close());
 
 function setCompany(overrides: Partial<FakeCompany>) {
   companiesHouse.setCompanies([{ ...COMPANY, ...overrides }]);
@@ -92,11 +87,10 @@ describe('company alerts', () => {
   it('cost one request for a company that several carriers and devices share', async () => {
     setCompany({});
     await putDevice({ watchlist: ['ENG-CBDU1', 'ENG-CBDU2'] }, OTHER_INSTALL_ID);
-    const initialRequestCount = companiesHouse.requestCount;
 
     await runRecheck(services);
 
-    expect(companiesHouse.requestCount - initialRequestCount).toBe(1);
+    expect(getRequestCount()).toBe(1);
   });
 });
 

@@ -13,7 +13,7 @@ import {
   ROW_WITHOUT_NUMBER,
 } from './fixtures.ts';
 
-const { services, pool, api, setTime, companiesHouse, sleepDurations, getRequestCount } =
+const { services, pool, putDevice, setTime, companiesHouse, sleepDurations, getRequestCount } =
   await createCompaniesTestServer();
 const DAY_MS = 86_400_000;
 
@@ -92,17 +92,7 @@ describe('crossCheckCompanies', () => {
 
   it('takes watched carriers first', async () => {
     await loadNumberedCarriers(3);
-    await api
-      .put('/device')
-      .set('X-Install-Id', '11111111-1111-4111-8111-111111111111')
-      .send({
-        pushToken: null,
-        leadDays: 30,
-        isPro: false,
-        purchaseToken: null,
-        watchlist: ['ENG-CBDU3'],
-      })
-      .expect(200);
+    await putDevice({ isPro: false, watchlist: ['ENG-CBDU3'] }).expect(200);
 
     await crossCheckUntilFirstRequest();
 

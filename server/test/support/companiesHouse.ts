@@ -1,7 +1,7 @@
 import { afterAll, beforeEach } from 'vitest';
 import { startFakeCompaniesHouse } from '../../dev/fakeCompaniesHouse.ts';
 import { createCompaniesHouseClient } from '../../src/companies/companiesHouseClient.ts';
-import { createTestServer } from './testServer.ts';
+import { createDeviceTestServer } from './devices.ts';
 
 /**
  * Builds a test server whose real client calls the Companies House stand-in. Each test gets a new
@@ -11,7 +11,7 @@ export async function createCompaniesTestServer() {
   const companiesHouse = await startFakeCompaniesHouse({
     clock: { now: () => server.services.clock.now() },
   });
-  const server = await createTestServer({
+  const server = await createDeviceTestServer({
     environment: {
       COMPANIES_HOUSE_BASE_URL: companiesHouse.url,
       COMPANIES_HOUSE_API_KEY: 'test-key',

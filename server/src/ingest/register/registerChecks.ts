@@ -33,7 +33,6 @@ export async function removeConflictingRows({ database }: IngestContext): Promis
      FROM deleted WHERE is_conflict ORDER BY row_number`,
   );
   return rows.map(({ id, rowNumber, regNumber }) => ({
-    rowNumber,
     message: `Duplicate regNumber "${regNumber}" at line ${rowNumber}: its rows disagree`,
     keys: [id],
   }));

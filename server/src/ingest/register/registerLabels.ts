@@ -3,7 +3,7 @@ import { memoize } from '../memoize.ts';
 import { InvalidValueError } from '../rejections.ts';
 
 /** Null when the source's status leaves the decision to the expiry date. */
-export type SourceStatus = Extract<RegStatus, 'lapsed' | 'revoked' | 'removed'> | null;
+type SourceStatus = Extract<RegStatus, 'lapsed' | 'revoked' | 'removed'> | null;
 
 /** The first pattern that matches a label decides its value. */
 type LabelRules<Value> = [RegExp, Value][];
