@@ -6,7 +6,8 @@ import type { JobCutoffs, JobServices } from './jobRequests.ts';
 import type { Holder } from './nameMatching.ts';
 import { getMissCutoff, STALE_HOLDERS_SQL } from './staleHolders.ts';
 
-const BATCH_SIZE = 500;
+/** More than an hourly run can ask about at one request a second. */
+const MAX_HOLDER_COUNT = 20_000;
 /** Applies only while the monthly bulk file is missing or late. */
 const STATUS_MAX_AGE_DAYS = 60;
 
@@ -17,24 +18,19 @@ async function findStatusCutoff(database: Queryable, now: Date): Promise<Date> {
   return fileDate ? max([ageCutoff, subMilliseconds(new Date(fileDate), 1)]) : ageCutoff;
 }
 
-/** Yields watched carriers first. A dissolved company that is restored returns in the bulk file. */
-async function* listStaleHolders(
+/** Returns watched carriers first. A dissolved company that is restored returns in the bulk file. */
+async function findStaleHolders(
   database: Queryable,
   { statusCutoff, missCutoff }: JobCutoffs,
-): AsyncGenerator<Holder> {
-  for (const watchedTest of ['EXISTS', 'NOT EXISTS']) {
-    let lastId: string | undefined = '';
-    while (lastId !== undefined) {
-      const { rows }: { rows: Holder[] } = await database.query<Holder>(
-        `${STALE_HOLDERS_SQL} AND company_status IS DISTINCT FROM 'dissolved' AND id > $3
-           AND ${watchedTest} (SELECT FROM watchlist_entries WHERE carrier_id = carrier_details.id)
-         ORDER BY id LIMIT ${BATCH_SIZE}`,
-        [statusCutoff, missCutoff, lastId],
-      );
-      yield* rows;
-      lastId = rows.at(-1)?.id;
-    }
-  }
+): Promise<Holder[]> {
+  const { rows } = await database.query<Holder>(
+    `${STALE_HOLDERS_SQL} AND company_status IS DISTINCT FROM 'dissolved'
+     ORDER BY EXISTS (SELECT FROM watchlist_entries WHERE carrier_id = carrier_details.id) DESC,
+       random()
+     LIMIT ${MAX_HOLDER_COUNT}`,
+    [statusCutoff, missCutoff],
+  );
+  return rows;
 }
 
 /**
@@ -52,5 +48,5 @@ export async function crossCheckCompanies(
     statusCutoff: await findStatusCutoff(pool, clock.now()),
     missCutoff: getMissCutoff(clock.now()),
   };
-  await updateHolders(services, listStaleHolders(pool, cutoffs), cutoffs, signal);
+  await updateHolders(services, await findStaleHolders(pool, cutoffs), cutoffs, signal);
 }

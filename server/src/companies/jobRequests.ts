@@ -45,10 +45,13 @@ async function runRateLimited<Result>(
   );
 }
 
-/** Updates each holder's company, asking once for each number, until an abort or an outage. */
+/**
+ * Updates each holder's company, asking once for each number, until an abort or an outage. Pass
+ * `holders` in random order: in a fixed one, those that always fail would stop every run at its start.
+ */
 export async function updateHolders(
   services: JobServices,
-  holders: Iterable<Holder> | AsyncIterable<Holder>,
+  holders: Holder[],
   { statusCutoff, missCutoff }: JobCutoffs,
   signal?: AbortSignal,
 ): Promise<void> {
@@ -78,7 +81,7 @@ export async function updateHolders(
   }
 
   let failureCount = 0;
-  for await (const holder of holders) {
+  for (const holder of holders) {
     const outcome = await updateHolder(holder);
     if (signal?.aborted) return;
     if (outcome) failureCount = outcome === 'unavailable' ? failureCount + 1 : 0;

@@ -151,6 +151,22 @@ describe('crossCheckCompanies', () => {
   });
 });
 
+it.each([
+  ['refreshCompanies', (ids: string[]) => refreshCompanies(services, ids, { maxAgeMs: DAY_MS })],
+  ['crossCheckCompanies', () => crossCheckCompanies(services, {})],
+])('%s is not blocked by 10 companies that always fail', async (_job, runJob) => {
+  const carrierIds = await loadNumberedCarriers(60);
+  // These belong to the first ten carriers in id order: CBDU1 and CBDU10 to CBDU18.
+  const failingNumber = /^100000(01|1[0-8])$/;
+  const { getProfile } = services.companiesHouse;
+  services.companiesHouse.getProfile = async (companyNumber) =>
+    failingNumber.test(companyNumber) ? { outcome: 'unavailable' } : getProfile(companyNumber);
+
+  await runJob(carrierIds);
+
+  expect(getRequestCount()).toBe(50);
+});
+
 describe('the rate limit of jobs', () => {
   it('waits a second after each of the two searches and the profile', async () => {
     await loadRegister(services, 'ENG', [ROW_WITHOUT_NUMBER]);
