@@ -1,5 +1,6 @@
 import { findCarriers } from '../../src/carriers/carrierQueries.ts';
 import { getToday } from '../../src/clock.ts';
+import { lookUpCompany } from '../../src/companies/companyLookup.ts';
 import type { Services } from '../../src/services.ts';
 
 export const COMPANY = {
@@ -21,4 +22,8 @@ export async function getCarrier({ pool, clock }: Services, carrierId = CARRIER_
   const [carrier] = await findCarriers(pool, [carrierId], getToday(clock));
   if (!carrier) throw new Error(`No carrier has id ${carrierId}`);
   return carrier;
+}
+
+export async function lookUpCarrier(services: Services) {
+  return lookUpCompany(services, await getCarrier(services));
 }
