@@ -36,6 +36,7 @@ test.each<[string, RegisterRow, object]>([
   ['reads "N/A" as no expiry date', { expiryDate: 'N/A' }, { expiryDate: null }],
   ['lets "Expired" override a future date', { status: 'Expired' }, { regStatus: 'lapsed' }],
   ['reads "Revoked" as revoked', { status: 'REVOKED' }, { regStatus: 'revoked' }],
+  ['does not read "Suspended" as current', { status: 'Suspended' }, { regStatus: 'removed' }],
   ['does not read "Surrendered" as revoked', { status: 'Surrendered' }, { regStatus: 'removed' }],
   [
     'does not let "Active" override a past date',

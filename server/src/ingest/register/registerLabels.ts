@@ -37,9 +37,10 @@ const BUSINESS_TYPE_RULES: LabelRules<BusinessType> = [
 /** Whole labels only: "Not active" must not pass as "Active". */
 const STATUS_RULES: LabelRules<SourceStatus> = [
   [/^(active|current|registered|valid|live|effective|granted|issued|renewed|in force|)$/i, null],
-  [/^(expired|lapsed)$/i, 'lapsed'],
-  [/^revoked$/i, 'revoked'],
-  [/^(removed|ceased|cancelled|surrendered|de-?registered|inactive|withdrawn)$/i, 'removed'],
+  [/^(expired|lapsed)\b/i, 'lapsed'],
+  [/^revoked\b/i, 'revoked'],
+  [/^(removed|ceased|cancelled|surrendered|de-?registered|inactive|withdrawn)\b/i, 'removed'],
+  [/^(suspended|terminated|refused)\b/i, 'removed'],
 ];
 
 function matchLabel<Value>(rules: LabelRules<Value>, label: string): Value | undefined {
@@ -62,7 +63,7 @@ export const parseBusinessType = memoize(
   (label): BusinessType => matchLabel(BUSINESS_TYPE_RULES, label) ?? 'other',
 );
 
-/** An unknown label is invalid, because "Suspended" must never read as current. */
+/** An unknown label is invalid, because it must never make a registration read as current. */
 export const parseStatus = memoize((label): SourceStatus => {
   const status = matchLabel(STATUS_RULES, label);
   if (status !== undefined) return status;
