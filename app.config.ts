@@ -51,6 +51,8 @@ export const APP_CONFIG: ExpoConfig = {
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // Handover records exist nowhere else, so they must survive a lost phone.
+      RCTAsyncStorageExcludeFromBackup: false,
       // A development build reaches Metro and the API over HTTP on the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -63,8 +65,6 @@ export const APP_CONFIG: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: BRAND_COLOR,
     },
-    // The install ID is a bearer secret, so it must stay out of cloud backups.
-    allowBackup: false,
     // The template and libraries request these for features that the app does not use.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
