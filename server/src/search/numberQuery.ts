@@ -49,7 +49,7 @@ function buildNumberQuery(numberText: string, nations: Nation[] | null): NumberQ
   };
 }
 
-export interface FoundNumber {
+interface FoundNumber {
   query: NumberQuery;
   /** The part of the input that is the number. */
   text: string;

@@ -5,7 +5,7 @@ import { createPageSchema, textSchema } from '../http/schemas.ts';
 import { nationSchema, registerDatesSchema } from '../ingest/schemas.ts';
 
 export const PAGE_SIZE = 20;
-export const MAX_PAGE = 25;
+const MAX_PAGE = 25;
 
 const queryTypeSchema = z.enum(['number', 'postcode', 'name']).meta({ id: 'QueryType' });
 export type QueryType = z.infer<typeof queryTypeSchema>;
