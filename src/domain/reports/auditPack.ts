@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 
 import { getLondonDate } from '../dates';
+import type { SourceLine } from '../sources';
 import type { Chip } from '../tone';
 import { createExportedCheck, type StoredCheck, type ExportedCheck } from './exportedCheck';
 
@@ -44,6 +45,10 @@ export function listAuditEntries(
 /** The registration number's letters and digits, which follow the nation in a carrier's id. */
 export function getNumberFromId(carrierId: string): string {
   return carrierId.slice(carrierId.indexOf('-') + 1);
+}
+
+export function formatSourceLine({ label, value }: SourceLine): string {
+  return `${label}: ${value}`;
 }
 
 /** The number of carriers with each headline tone, worst first. A tone with none is omitted. */

@@ -1,11 +1,13 @@
 import { formatAddress } from '../carriers';
 import { formatDate, getLondonDate } from '../dates';
 import { ENFORCEMENT_COVERAGE } from '../enforcement';
+import { getExpiryDate } from '../registration';
 import { formatSnapshotAge } from '../snapshotAge';
 import { DISCLAIMER, listSnapshotSources } from '../sources';
 import { formatCount, formatList, formatNumber, joinParts } from '../text';
 import {
   countByTone,
+  formatSourceLine,
   getNumberFromId,
   listAuditEntries,
   NOT_CHECKED_LABEL,
@@ -15,14 +17,7 @@ import {
 import { renderRegistrationLine, renderSignals } from './checkSections';
 import { buildFileName } from './fileNames';
 import { html, type Html } from './html';
-import {
-  createReport,
-  formatUkTime,
-  renderHeadline,
-  renderNotice,
-  renderStatus,
-  type PdfReport,
-} from './layout';
+import { createReport, formatUkTime, renderNotice, renderStatus, type PdfReport } from './layout';
 
 function renderCounts(entries: AuditEntry[]): Html {
   return html`<div class="counts">
@@ -53,46 +48,49 @@ function renderCheckDate({ snapshot }: AuditEntry, exportedAt: Date): Html {
 function renderSummaryRow(entry: AuditEntry, index: number, exportedAt: Date): Html {
   const { carrier, snapshot, assessment } = entry;
   const { tone, title } = assessment.headline;
-  const detail = joinParts([
-    carrier.expiryDate && `Expiry date ${formatDate(carrier.expiryDate)}`,
+  const expiryDate = getExpiryDate(carrier);
+  const uncheckedSources = joinParts([
     snapshot?.companyLookupStatus === 'unavailable' && 'Company status unavailable',
     carrier.nation === 'ENG' &&
       snapshot?.enforcementLookupStatus === 'not_loaded' &&
       'Enforcement not checked',
   ]);
   return html`<tr>
-    <td class="secondary">${String(index + 1)}</td>
-    <td>
-      <strong>${carrier.name}</strong>
-      <p class="secondary">${renderRegistrationLine(carrier)}</p>
-    </td>
-    <td>${renderStatus({ tone, label: title }, detail)}</td>
-    <td>${renderCheckDate(entry, exportedAt)}</td>
+    <td class="secondary">${formatNumber(index + 1)}</td>
+    <td><strong>${carrier.name}</strong></td>
+    <td class="secondary">${renderRegistrationLine(carrier)}</td>
+    <td>${renderStatus({ tone, label: title }, uncheckedSources)}</td>
+    <td data-label="Expiry date">${expiryDate ? formatDate(expiryDate) : 'Not given'}</td>
+    <td data-label="Checked">${renderCheckDate(entry, exportedAt)}</td>
   </tr>`;
 }
 
 function describeProvenance({ snapshot }: AuditEntry): string {
-  if (snapshot === null)
-    return `${NOT_CHECKED_LABEL}. This is the register entry stored on the phone.`;
-  return joinParts([
-    `Checked ${formatUkTime(snapshot.takenAt)}`,
-    ...listSnapshotSources(snapshot).map(({ label, value }) => `${label}: ${value}`),
-  ]);
+  return snapshot
+    ? joinParts(listSnapshotSources(snapshot).map(formatSourceLine))
+    : `${NOT_CHECKED_LABEL}. This is the register entry stored on the phone.`;
 }
 
 function renderEntry(entry: AuditEntry, index: number): Html {
-  const { carrier, assessment, note } = entry;
-  const details = joinParts([
-    carrier.tradingName && `Trading as ${carrier.tradingName}`,
-    formatAddress(carrier),
-  ]);
+  const { carrier, snapshot, assessment, note } = entry;
+  const { tone, title, nextStep } = assessment.headline;
   return html`<section class="entry">
-    <h3><span class="secondary">${String(index + 1)}.</span> ${carrier.name}</h3>
-    <p class="secondary">${renderRegistrationLine(carrier)}${details && ` · ${details}`}</p>
-    ${renderHeadline(assessment.headline)} ${renderSignals(assessment.signals)}
+    <div class="entry-columns">
+      <div class="identity">
+        <h3><span class="secondary">${formatNumber(index + 1)}.</span> ${carrier.name}</h3>
+        <p class="secondary">${renderRegistrationLine(carrier)}</p>
+        ${carrier.tradingName && html`<p class="secondary">Trading as ${carrier.tradingName}</p>`}
+        <p class="secondary">${formatAddress(carrier)}</p>
+        ${snapshot && html`<p class="secondary">Checked ${formatUkTime(snapshot.takenAt)}</p>`}
+        ${renderStatus({ tone, label: title }, tone === 'success' ? null : nextStep)}
+      </div>
+      ${renderSignals(assessment.signals)}
+    </div>
     ${note && html`<p><strong>Note:</strong> ${note}</p>`}
-    <p class="secondary small">${describeProvenance(entry)}</p>
-    <p class="secondary small">${assessment.notices.join(' ')}</p>
+    <div class="provenance secondary">
+      <p>${describeProvenance(entry)}</p>
+      <p>${assessment.notices.join(' ')}</p>
+    </div>
   </section>`;
 }
 
@@ -112,9 +110,11 @@ export function buildAuditPackReport(input: AuditPackInput, exportedAt: Date): P
         <thead>
           <tr>
             <th class="index">No.</th>
-            <th class="carrier">Carrier</th>
+            <th>Carrier</th>
+            <th class="registration">Registration</th>
             <th>Result</th>
-            <th class="checked">Checked</th>
+            <th class="date">Expiry date</th>
+            <th class="date">Checked</th>
           </tr>
         </thead>
         <tbody>

@@ -3,11 +3,14 @@ import Papa from 'papaparse';
 import type { Carrier } from '../../api/types';
 import { formatTime, getLondonDate } from '../dates';
 import { ANSWER_LABELS, EMPTY_SEARCH_HEADLINE, listAnswers } from '../handover';
+import { REVIEW_GROUPS, type ReviewRow } from '../importReview';
 import { NATION_DETAILS } from '../nations';
 import type { HandoverRecord } from '../records';
+import { getExpiryDate } from '../registration';
 import { listRegisterSources, listSnapshotSources, type SourceLine } from '../sources';
 import { joinParts } from '../text';
 import {
+  formatSourceLine,
   getNumberFromId,
   listAuditEntries,
   NOT_CHECKED_LABEL,
@@ -56,7 +59,7 @@ function formatTimestamp(instant: string): string {
 }
 
 function formatSources(sources: SourceLine[]): string {
-  return sources.map(({ label, value }) => `${label}: ${value}`).join('; ');
+  return sources.map(formatSourceLine).join('; ');
 }
 
 function getIdentityCells(carrier: Carrier): CheckCells {
@@ -66,7 +69,7 @@ function getIdentityCells(carrier: Carrier): CheckCells {
     Postcode: carrier.postcode,
     'Trading as': carrier.tradingName,
     Nation: NATION_DETAILS[carrier.nation].name,
-    'Expiry date': carrier.expiryDate,
+    'Expiry date': getExpiryDate(carrier),
   };
 }
 
@@ -122,5 +125,21 @@ export function buildRecordsCsv(records: readonly HandoverRecord[], exportedAt: 
       ['Recorded (UK time)', ...CHECK_HEADINGS, 'Searched for', ...Object.values(ANSWER_LABELS)],
       rows,
     ),
+  };
+}
+
+/** The rows of an import that were not saved. Once corrected, the file can be imported itself. */
+export function buildOmittedRowsCsv(rows: readonly ReviewRow[], exportedAt: Date): CsvReport {
+  const cells = rows.map(({ rowNumber, group, input }) => {
+    const { title, explanation } = REVIEW_GROUPS[group];
+    const result =
+      group === 'not_found' || group === 'name_mismatch'
+        ? `${title}. ${explanation}`
+        : 'Not ticked';
+    return [input.name, input.regNumber, input.postcode, input.note, rowNumber, result];
+  });
+  return {
+    fileName: buildFileName(['rows-not-saved'], exportedAt, 'csv'),
+    text: writeCsv([...CHECK_HEADINGS.slice(0, 3), 'Note', 'Original row', 'Result'], cells),
   };
 }

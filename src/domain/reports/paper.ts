@@ -2,4 +2,4 @@
 export const PAGE_SIZE = { width: 595, height: 842 };
 
 /** Points. Android takes the margins from the style sheet, and iOS from the print options. */
-export const PAGE_MARGIN = 42;
+export const PAGE_MARGIN = 36;

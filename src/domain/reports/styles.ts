@@ -12,11 +12,17 @@ const TONE_RULES = Object.entries(TONE_STYLES)
   )
   .join('\n');
 
+/**
+ * iOS takes its margins from the print options. Recent WebKit would subtract these as well, and
+ * enlarge the narrower layout to fit. Only iOS supports the property in the condition.
+ */
+const MARGIN_RULE = `@supports not (-webkit-touch-callout: none) { @page { margin: ${PAGE_MARGIN}pt; } }`;
+
 /** Nothing depends on a background, so a page stays legible if a printer omits them. */
 export const STYLE_SHEET = `
+${MARGIN_RULE}
 @page {
   size: A4;
-  margin: ${PAGE_MARGIN}pt;
   @bottom-left { font: 8pt ${SANS_SERIF}; color: ${colors.textSecondary}; }
   @bottom-right {
     content: 'Page ' counter(page) ' of ' counter(pages);
@@ -35,10 +41,10 @@ body {
 ${TONE_RULES}
 h1 { font-size: 13pt; line-height: 1.2; }
 h2 { margin: 11pt 0 3pt; font-size: 11pt; break-after: avoid; }
-h3 { font-size: 10.5pt; line-height: 1.25; }
+h3 { font-size: 9pt; line-height: 1.25; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 thead { display: table-header-group; }
-th, td { padding: 3pt 8pt 3pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; vertical-align: top; }
 th { font-weight: 400; color: ${colors.textSecondary}; }
 thead th { font-size: 8pt; font-weight: 600; border-bottom: 1pt solid ${colors.text}; }
 tbody tr { border-bottom: 0.75pt solid ${colors.border}; }
@@ -80,30 +86,34 @@ header {
 .counts { display: flex; flex-wrap: wrap; gap: 6pt; margin: 10pt 0; }
 .count { flex: 1 1 80pt; padding: 7pt 10pt; border: 1pt solid var(--tone); border-radius: 8pt; background: var(--tint); }
 .count b { display: block; font-size: 18pt; line-height: 1.2; color: var(--tone); }
-.summary, .entry { font-size: 8.5pt; }
-.summary td { padding-top: 3.5pt; padding-bottom: 3.5pt; }
-.summary .index { width: 6%; }
-.summary .carrier { width: 39%; }
-.summary .checked { width: 14%; }
+.summary, .entry { font-size: 8pt; line-height: 1.3; }
+.summary th, .summary td { padding: 2.5pt 4pt 2.5pt 0; }
+.summary .index { width: 5%; }
+.summary .registration { width: 20%; }
+.summary .date { width: 10%; }
 .entries { break-before: page; page-break-before: always; }
-.entry { margin-bottom: 7pt; padding: 7pt 9pt; border: 0.75pt solid ${colors.controlBorder}; border-radius: 6pt; }
-.entry table { margin: 4pt 0; }
-.entry th { width: 15%; }
-.entry th, .entry td { padding-top: 2pt; padding-bottom: 2pt; }
+.entry { padding: 4pt 0; border-top: 0.75pt solid ${colors.controlBorder}; }
+.entry-columns { display: flex; align-items: flex-start; gap: 10pt; }
+.identity { flex: 0 0 38%; }
+.identity .status { margin-top: 2pt; }
+.entry tr { border: 0; }
+.entry th { width: 54pt; }
+.entry th, .entry td { padding: 0 0 1pt; }
+.entry .detail { display: inline; }
 .entry .detail::before { content: ' · '; }
-.entry p.detail { display: inline; }
-.entry .headline { margin-top: 4pt; padding: 3pt 6pt; gap: 5pt; font-size: 8.5pt; border-radius: 4pt; }
-.entry .headline .icon { width: 11pt; height: 11pt; }
-.entry .headline p { display: inline; margin-left: 4pt; font-size: inherit; }
+.provenance { margin-top: 1pt; font-size: 7pt; }
 @media screen { body { max-width: 595pt; margin: auto; padding: 14pt; } }
 @media screen and (max-width: 400pt) {
-  .columns { display: block; }
+  .columns, .entry-columns { display: block; }
   .title { text-align: left; }
   .name { font-size: 15pt; }
-  .entry th { width: 28%; }
-  .summary .index { width: 9%; }
-  .summary .carrier { width: 37%; }
-  .summary .checked { width: 20%; }
-  .summary th, .summary td { padding-right: 3pt; }
+  .count { flex-basis: 0; padding: 6pt; font-size: 8pt; }
+  .identity { margin-bottom: 4pt; }
+  .summary thead { display: none; }
+  .summary tr { display: block; position: relative; padding: 4pt 0 4pt 24pt; }
+  .summary td { display: block; padding: 0; }
+  .summary td:first-child { position: absolute; left: 0; }
+  .summary td[data-label] { display: inline-block; margin-right: 8pt; }
+  .summary td[data-label]::before { content: attr(data-label) ' '; color: ${colors.textSecondary}; }
 }
 `;
