@@ -10,4 +10,15 @@ if (typeof apiBaseUrl !== 'string' || !/^https?:\/\/./.test(apiBaseUrl)) {
   );
 }
 
-registerApp({ ...deviceServices, apiBaseUrl, billing: unconnectedBilling, push: createPush() });
+const legalUrls = {
+  terms: process.env.EXPO_PUBLIC_TERMS_URL as string | undefined,
+  privacyPolicy: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL as string | undefined,
+};
+
+registerApp({
+  ...deviceServices,
+  apiBaseUrl,
+  legalUrls,
+  billing: unconnectedBilling,
+  push: createPush(),
+});

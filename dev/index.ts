@@ -9,12 +9,18 @@ import { deviceServices } from '../src/services/deviceServices';
 import { createFakeBilling } from './billing.fake';
 import { createBrowserServices } from './browser/browserServices';
 import type { SharedFile } from './browser/documents';
+import { preparePage } from './browser/preparePage';
 import type { DevControls } from './devControls';
 import { DevPanel } from './panel/DevPanel';
 import { createServerControls } from './panel/serverControls';
 import { createFakePush } from './push.fake';
 
 const API_PORT = 4000;
+
+const LEGAL_URLS = {
+  terms: 'https://example.com/terms',
+  privacyPolicy: 'https://example.com/privacy',
+};
 
 const isBrowser = Platform.OS === 'web';
 
@@ -30,7 +36,13 @@ const sharedFiles: SharedFile[] = [];
 const platformServices = isBrowser ? createBrowserServices(sharedFiles) : deviceServices;
 const billing = createFakeBilling(platformServices);
 const push = createFakePush(console.info);
-const services = { ...platformServices, apiBaseUrl: getApiBaseUrl(), billing, push };
+const services = {
+  ...platformServices,
+  apiBaseUrl: getApiBaseUrl(),
+  legalUrls: LEGAL_URLS,
+  billing,
+  push,
+};
 
 const controls: DevControls = {
   billing,
@@ -43,4 +55,5 @@ globalThis.kerbcheckDev = controls;
 const isPanelHidden = isBrowser && new URLSearchParams(window.location.search).has('hidePanel');
 const server = createServerControls(services.apiBaseUrl);
 
+if (isBrowser) preparePage();
 registerApp(services, !isPanelHidden && createElement(DevPanel, { controls, server }));

@@ -138,6 +138,8 @@ export interface DeviceServices {
 
 export interface Services extends DeviceServices {
   apiBaseUrl: string;
+  /** The publisher's web pages, where the build sets them. */
+  legalUrls: { terms?: string; privacyPolicy?: string };
   /** Replaces the transport that axios would choose. */
   httpAdapter?: AxiosAdapter;
   billing: Billing;

@@ -59,6 +59,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
   return {
     backend,
     apiBaseUrl: 'https://api.kerbcheck.test',
+    legalUrls: {},
     httpAdapter: backend.adapter,
     appInfo: { platform: 'ios', appVersion: '1.0.0' } as const,
     clock,

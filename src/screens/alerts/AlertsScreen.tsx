@@ -1,31 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getRetryableKind } from '../../api/failure';
 import { Column } from '../../components/Column';
 import { FailureBanner } from '../../components/FailureBanner';
 import { GroupedItem } from '../../components/GroupedList';
-import { IconButton } from '../../components/IconButton';
 import { RequestFailure } from '../../components/RequestFailure';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { SlowNotice } from '../../components/SlowNotice';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useScrollProps } from '../../components/useScrollProps';
-import type { RootScreenProps } from '../../navigation/types';
 import { useAlertInbox } from '../../redux/alerts/hooks';
-import { markAlertsRead } from '../../redux/alerts/thunks';
-import { useAppDispatch } from '../../redux/hooks';
 import { useIsPro } from '../../redux/pro/hooks';
 import { SPACING } from '../../theme/metrics';
 import { ProEndedBanner } from '../paywall/ProEndedBanner';
 import { AlertRow } from './AlertRow';
 import { NoAlerts } from './NoAlerts';
 import { NotificationPrompt } from './NotificationPrompt';
+import { UnreadSummary } from './UnreadSummary';
 
-export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>): ReactElement {
-  const dispatch = useAppDispatch();
+export function AlertsScreen(): ReactElement {
   const isPro = useIsPro();
   const { alerts, isRefreshing, failure, refresh } = useAlertInbox();
   const scrollProps = useScrollProps(usePullToRefresh(refresh, isRefreshing));
@@ -34,22 +30,6 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>): ReactEl
     isRetrying: isRefreshing,
     onRetry: refresh,
   };
-
-  useLayoutEffect(() => {
-    const unreadIds = alerts.filter((alert) => !alert.read).map((alert) => alert.id);
-    navigation.setOptions({
-      headerRight: () =>
-        unreadIds.length > 0 && (
-          <IconButton
-            icon="checkmark-done"
-            color="accent"
-            variant="plain"
-            label="Mark all read"
-            onPress={() => void dispatch(markAlertsRead(unreadIds))}
-          />
-        ),
-    });
-  }, [navigation, dispatch, alerts]);
 
   // An inbox that could not be fetched must not read as "No alerts".
   function renderEmptyInbox(): ReactElement {
@@ -71,12 +51,13 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>): ReactEl
         // The default would keep a row in place and push a new alert above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <Column style={styles.header}>
+          <Column gap="sm" style={styles.header}>
             {isPro ? <NotificationPrompt /> : <ProEndedBanner />}
             {retryProps && alerts.length > 0 && (
               <FailureBanner {...retryProps} message="There may be newer alerts than these." />
             )}
             {isRefreshing && !failure && <SlowNotice />}
+            {alerts.length > 0 && <UnreadSummary alerts={alerts} />}
           </Column>
         }
         ListEmptyComponent={renderEmptyInbox()}
@@ -86,5 +67,5 @@ export function AlertsScreen({ navigation }: RootScreenProps<'Alerts'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.md },
+  header: { paddingBottom: SPACING.xs },
 });

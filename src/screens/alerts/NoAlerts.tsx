@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
+import { ListRow } from '../../components/ListRow';
 import { useProStatus } from '../../redux/pro/hooks';
 import { useLeadDays } from '../../redux/settings/hooks';
 import { useProGate } from '../paywall/useProGate';
@@ -10,20 +12,30 @@ export function NoAlerts(): ReactElement {
   const { kind } = useProStatus();
   const leadDays = useLeadDays();
   const { openPaywall } = useProGate();
-  const triggers = `when a saved carrier is ${leadDays} days from expiry, lapses, renews or leaves the register, or has a company problem or new enforcement action.`;
 
-  return kind === 'active' ? (
+  return (
     <EmptyState
       icon="notifications-outline"
-      title="No alerts yet"
-      message={`We’ll tell you ${triggers}`}
-    />
-  ) : (
-    <EmptyState
-      icon="notifications-outline"
-      title="Alerts are part of Pro"
-      message={`Pro tells you ${triggers}`}
+      title={kind === 'active' ? 'No alerts yet' : 'Alerts are part of Pro'}
+      message="Pro re-checks your saved carriers daily and tells you about:"
     >
+      <GroupedList>
+        <ListRow
+          icon="time-outline"
+          title="Registrations"
+          subtitle={`${leadDays} days from expiry, lapsed, renewed or off the register`}
+        />
+        <ListRow
+          icon="business-outline"
+          title="Companies"
+          subtitle="Dissolved, insolvent or facing strike-off"
+        />
+        <ListRow
+          icon="hammer-outline"
+          title="Enforcement"
+          subtitle="New cases and notices in England"
+        />
+      </GroupedList>
       {kind === 'free' && <Button label="See Pro plans" onPress={() => openPaywall('alerts')} />}
     </EmptyState>
   );

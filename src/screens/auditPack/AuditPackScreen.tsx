@@ -15,6 +15,7 @@ import { useSavedRefresh } from '../../redux/saved/hooks';
 import { refreshSavedCarriers } from '../../redux/saved/refresh';
 import { ProEndedBanner } from '../paywall/ProEndedBanner';
 import { useProGate } from '../paywall/useProGate';
+import { UnreadableSaves } from '../saved/UnreadableSaves';
 import { CsvCard } from './CsvCard';
 import { PackSummary } from './PackSummary';
 import { RecordsCsvCard } from './RecordsCsvCard';
@@ -46,6 +47,7 @@ export function AuditPackScreen({ navigation }: RootScreenProps<'AuditPack'>): R
     return (
       <Screen>
         <ScrollContent>
+          <UnreadableSaves />
           <EmptyState
             icon="folder-open-outline"
             title="No saved carriers yet"
@@ -65,11 +67,8 @@ export function AuditPackScreen({ navigation }: RootScreenProps<'AuditPack'>): R
     <Screen>
       <ScrollContent>
         <ProEndedBanner />
-        <PackSummary
-          isRechecking={isRechecking}
-          unreadableCount={input.unreadableIds.length}
-          onRetry={recheck}
-        />
+        <UnreadableSaves />
+        <PackSummary isRechecking={isRechecking} onRetry={recheck} />
         <SectionHeader title="Spreadsheets" />
         <CsvCard
           title="Saved carriers"

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { showToast } from '../../components/AppToast';
 import { Banner } from '../../components/Banner';
@@ -39,6 +40,7 @@ export function HandoverFormScreen({ route }: RootScreenProps<'HandoverForm'>): 
   const cleanedAnswers = cleanAnswers(answers);
 
   async function saveRecord(): Promise<void> {
+    Keyboard.dismiss();
     setStatus('saving');
     const record = await dispatch(addRecord({ ...cleanedAnswers, subject, query }));
     setStatus(record ? 'saved' : 'failed');
@@ -71,7 +73,7 @@ export function HandoverFormScreen({ route }: RootScreenProps<'HandoverForm'>): 
       <BottomBar>
         {status === 'failed' && (
           <Banner
-            tone="danger"
+            icon="alert-circle"
             message="The record wasn’t saved. What you entered is still here."
           />
         )}

@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import type { ImportResult } from '../../api/types';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import {
   createInitialSelection,
   groupImportRows,
@@ -8,6 +10,7 @@ import {
   toggleCandidate,
 } from '../../domain/importReview';
 import { useSavedRows } from '../../redux/saved/hooks';
+import { OmittedRows } from './OmittedRows';
 import { ReviewList } from './ReviewList';
 import { SaveBar } from './SaveBar';
 
@@ -24,9 +27,19 @@ export function ImportReview({ result, onChangeList, onSaved }: ImportReviewProp
   const [selection, setSelection] = useState(() => createInitialSelection(result.rows));
   const rows = useMemo(() => groupImportRows(result.rows, savedIds), [result, savedIds]);
   const plan = useMemo(() => planImport(rows, selection, savedIds), [rows, selection, savedIds]);
+  const omittedRows = useMemo(() => {
+    const rowNumbers = new Set(plan.omittedRowNumbers);
+    return rows.filter((row) => rowNumbers.has(row.rowNumber));
+  }, [rows, plan]);
+  const [isConfirmingChange, setIsConfirmingChange] = useState(false);
   const handleToggle = useCallback((rowNumber: number, carrierId: string) => {
     setSelection((previous) => toggleCandidate(previous, rowNumber, carrierId));
   }, []);
+
+  function handleChangeList(): void {
+    if (isEqual(selection, createInitialSelection(result.rows))) onChangeList();
+    else setIsConfirmingChange(true);
+  }
 
   return (
     <>
@@ -35,9 +48,21 @@ export function ImportReview({ result, onChangeList, onSaved }: ImportReviewProp
         dates={result}
         selection={selection}
         onToggle={handleToggle}
-        onChangeList={onChangeList}
+        onChangeList={handleChangeList}
       />
-      <SaveBar plan={plan} onSaved={onSaved} />
+      <SaveBar plan={plan} onSaved={onSaved}>
+        {omittedRows.length > 0 && <OmittedRows rows={omittedRows} />}
+      </SaveBar>
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirmingChange}
+        title="Discard your choices?"
+        message="Nothing from this list has been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep reviewing"
+        onConfirm={onChangeList}
+        onCancel={() => setIsConfirmingChange(false)}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -22,13 +23,19 @@ interface ListSourceProps {
 
 export function ListSource({ match, text, onChangeText }: ListSourceProps): ReactElement {
   const { pendingSource, problem } = match;
+  const hasText = text.trim() !== '';
+
+  function matchText(): void {
+    Keyboard.dismiss();
+    match.matchText(text);
+  }
 
   return (
     <>
       <ScrollContent>
         <AppText color="textSecondary">
-          Check all your contractors at once, in all four nations. You review the matches before
-          anything is saved.
+          Check all your contractors at once, in all four nations. Nothing is saved until you’ve
+          reviewed it.
         </AppText>
         <Card>
           <RowText
@@ -36,19 +43,20 @@ export function ListSource({ match, text, onChangeText }: ListSourceProps): Reac
             subtitle="CSV or Excel (.xlsx), with your own headings or none. Each row needs a name or a registration number."
           />
           <Button
-            variant={text === '' ? 'primary' : 'secondary'}
+            variant={hasText ? 'secondary' : 'primary'}
             icon="folder-open-outline"
             label="Choose a file"
             isLoading={pendingSource === 'file'}
             isDisabled={pendingSource === 'text'}
             onPress={match.matchFile}
           />
+          {pendingSource === 'file' && <SlowNotice />}
         </Card>
         <TextField
           multiline
           label="Or paste a list"
-          placeholder="Name, number or postcode"
-          hint="One carrier on each line."
+          placeholder="Example Skips Ltd, CBDU000000"
+          hint="One carrier on each line: a name, a number or both."
           autoCapitalize="none"
           autoCorrect={false}
           value={text}
@@ -59,23 +67,27 @@ export function ListSource({ match, text, onChangeText }: ListSourceProps): Reac
           sent to Kerbcheck to be matched, and is not stored there.
         </Footnote>
       </ScrollContent>
-      <BottomBar>
-        {pendingSource !== null && <SlowNotice />}
-        {problem && (
-          <Banner
-            tone="danger"
-            title={problem.title}
-            message={problem.message}
-            action={problem.retry && { label: 'Retry', onPress: problem.retry }}
-          />
-        )}
-        <Button
-          label="Check pasted list"
-          isLoading={pendingSource === 'text'}
-          isDisabled={text.trim() === '' || pendingSource === 'file'}
-          onPress={() => match.matchText(text)}
-        />
-      </BottomBar>
+      {(hasText || problem !== null) && (
+        <BottomBar>
+          {pendingSource === 'text' && <SlowNotice />}
+          {problem && (
+            <Banner
+              icon="alert-circle"
+              title={problem.title}
+              message={problem.message}
+              action={problem.retry && { label: 'Retry', onPress: problem.retry }}
+            />
+          )}
+          {hasText && (
+            <Button
+              label="Check pasted list"
+              isLoading={pendingSource === 'text'}
+              isDisabled={pendingSource === 'file'}
+              onPress={matchText}
+            />
+          )}
+        </BottomBar>
+      )}
     </>
   );
 }

@@ -1,13 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
+import { sumBy } from 'es-toolkit/math';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { FilterChips } from '../../components/FilterChips';
 import { Footnote } from '../../components/Footnote';
 import { GroupedItem } from '../../components/GroupedList';
+import { PageHeading } from '../../components/PageHeading';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useScrollProps } from '../../components/useScrollProps';
 import {
@@ -18,7 +21,7 @@ import {
   type Selection,
 } from '../../domain/importReview';
 import type { RegisterDates } from '../../domain/sources';
-import { formatCount, formatNumber } from '../../domain/text';
+import { formatCount, formatNumber, joinParts } from '../../domain/text';
 import { SPACING } from '../../theme/metrics';
 import { ReviewRowView } from './ReviewRowView';
 
@@ -55,6 +58,17 @@ function listItems({ group, rows }: Section): ListItem[] {
       isLast: index === rows.length - 1,
     })),
   ];
+}
+
+/** The chips that hold the same counts scroll out of view. */
+function summariseSections(sections: Section[]): string {
+  const countRows = (...groups: ReviewGroup[]): number =>
+    sumBy(sections, ({ group, rows }) => (groups.includes(group) ? rows.length : 0));
+  const unmatchedCount = countRows('name_mismatch', 'ambiguous', 'not_found');
+  return joinParts([
+    `${formatNumber(countRows('matched', 'already_saved', 'duplicate'))} matched`,
+    unmatchedCount > 0 && `${formatCount(unmatchedCount, 'needs', 'need')} a look`,
+  ]);
 }
 
 export function ReviewList({
@@ -108,11 +122,15 @@ export function ReviewList({
       renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <Column gap="xs">
-          <SectionHeader
-            title={`${formatCount(rows.length, 'row')} read`}
-            trailing={<Button variant="plain" label="Change list" onPress={onChangeList} />}
-          />
+        <Column gap="sm">
+          <View style={styles.summary}>
+            <PageHeading title={`${formatCount(rows.length, 'row')} read`}>
+              <AppText variant="small" color="textSecondary">
+                {summariseSections(sections)}
+              </AppText>
+            </PageHeading>
+            <Button variant="plain" label="Change list" onPress={onChangeList} />
+          </View>
           {unsearchedMessage !== null && <Banner tone="warning" message={unsearchedMessage} />}
           {sections.length > 1 && (
             <FilterChips
@@ -129,5 +147,11 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   groupHeader: { paddingVertical: SPACING.sm },
 });

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { showToast } from '../../components/AppToast';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
@@ -22,17 +21,17 @@ const FAILURE_MESSAGES: Partial<Record<SaveStatus, string>> = {
   storage_failed: 'Nothing was saved. Your choices are still here.',
 };
 
-interface SaveBarProps {
+interface SaveBarProps extends PropsWithChildren {
   plan: ImportPlan;
   onSaved: () => void;
 }
 
-export function SaveBar({ plan, onSaved }: SaveBarProps): ReactElement {
+export function SaveBar({ plan, onSaved, children }: SaveBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { openPaywall } = useProGate();
   const [status, setStatus] = useState<SaveStatus>('reviewing');
-  const { entries, newCarrierCount, omittedRowNumbers } = plan;
+  const { entries, newCarrierCount } = plan;
   const hasNewCarriers = newCarrierCount > 0 || entries.length === 0;
   const carriersText = formatCount(newCarrierCount, 'carrier');
   const label = hasNewCarriers ? `Save ${carriersText}` : 'Finish import';
@@ -56,18 +55,14 @@ export function SaveBar({ plan, onSaved }: SaveBarProps): ReactElement {
 
   return (
     <BottomBar>
-      {failureMessage !== undefined && <Banner tone="danger" message={failureMessage} />}
+      {failureMessage !== undefined && <Banner icon="alert-circle" message={failureMessage} />}
+      {children}
       <Button
         label={label}
         isDisabled={entries.length === 0}
         isLoading={status === 'saving' || status === 'saved'}
         onPress={() => (losses === '' ? void savePlan() : setStatus('confirming'))}
       />
-      {omittedRowNumbers.length > 0 && (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {formatCount(omittedRowNumbers.length, 'row')} won’t be saved
-        </AppText>
-      )}
       <ConfirmDialog
         isVisible={status === 'confirming'}
         title={`${label}?`}

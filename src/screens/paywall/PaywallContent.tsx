@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ import { trackEvent } from '../../redux/usage/thunks';
 import type { PlanId } from '../../services/types';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useTheme';
+import { LegalLinks } from './LegalLinks';
 import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
 import { PLAN_DETAILS } from './plans';
@@ -40,21 +41,16 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
   const { status, plans, retry } = usePlans();
   const { activeOperation, notice, purchase, restore } = usePurchase(onClose);
   const [selectedId, setSelectedId] = useState<PlanId>('yearly');
-  const scrollView = useRef<ScrollView>(null);
   const plan = plans.find(({ id }) => id === selectedId) ?? plans[0];
 
   useFocusEffect(useCallback(() => dispatch(trackEvent('paywall_viewed')), [dispatch]));
 
   return (
     <Screen>
-      <ScrollView
-        ref={scrollView}
-        bounces={false}
-        onContentSizeChange={() => notice && scrollView.current?.scrollToEnd()}
-      >
+      <ScrollView bounces={false}>
         <PaywallHeader reason={reason} />
         <Column style={styles.body}>
-          {proStatus.kind === 'ended' && !notice && (
+          {proStatus.kind === 'ended' && (
             <Banner message="Your Pro plan has ended. Your saved carriers are still here." />
           )}
           {status === 'loading' && <SlowNotice />}
@@ -63,7 +59,7 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
           {!plan && status !== 'loading' && (
             <StoreUnavailable onRetry={status === 'failed' ? retry : undefined} />
           )}
-          {notice && <Banner {...notice} />}
+          {plan && <LegalLinks />}
         </Column>
       </ScrollView>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
@@ -79,6 +75,7 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
         </View>
       )}
       <BottomBar>
+        {notice && <Banner {...notice} />}
         <View>
           {plan && (
             <Button
@@ -107,7 +104,7 @@ export function PaywallContent({ reason, onClose }: PaywallContentProps): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  body: { padding: SPACING.lg },
+  body: { padding: SPACING.lg, paddingBottom: SPACING.sm },
   closeButton: {
     position: 'absolute',
     right: SPACING.sm,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { PRO_ENDED_NOTICE } from '../../domain/pro';
 import { useProStatus } from '../../redux/pro/hooks';
 import { useProGate } from './useProGate';
 
@@ -12,8 +13,8 @@ export function ProEndedBanner(): ReactElement | null {
   return kind === 'ended' ? (
     <Banner
       icon="pause-circle"
-      title="Pro has ended"
-      message="Your saved carriers stay, but daily re-checks, alerts and export have stopped."
+      title={PRO_ENDED_NOTICE.title}
+      message={PRO_ENDED_NOTICE.body}
       action={{ label: 'Renew Pro', onPress: () => openPaywall('upgrade') }}
     />
   ) : null;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { showToast } from '../../components/AppToast';
-import type { Tone } from '../../domain/tone';
+import type { IconName } from '../../components/Icon';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { useIsPro } from '../../redux/pro/hooks';
 import { purchasePlan, restorePurchase } from '../../redux/pro/thunks';
@@ -9,35 +9,39 @@ import { useServices } from '../../services/ServicesContext';
 import type { PlanId } from '../../services/types';
 
 interface PurchaseNotice {
-  tone: Tone;
+  icon: IconName;
   title: string;
   message: string;
 }
 
 const NOTICES = {
   pending: {
-    tone: 'neutral',
+    icon: 'time',
     title: 'Purchase pending',
     message: 'The store is waiting for payment or approval. Pro starts as soon as that’s done.',
   },
-  cancelled: { tone: 'neutral', title: 'Purchase cancelled', message: 'You haven’t been charged.' },
+  cancelled: {
+    icon: 'information-circle',
+    title: 'Purchase cancelled',
+    message: 'You haven’t been charged.',
+  },
   failed: {
-    tone: 'warning',
+    icon: 'alert-circle',
     title: 'The purchase didn’t go through',
     message: 'Check your connection and payment method, then try again.',
   },
   refused: {
-    tone: 'warning',
+    icon: 'alert-circle',
     title: 'We couldn’t confirm your purchase',
     message: 'It may have ended. If you’ve just paid, don’t buy again: try Restore in a moment.',
   },
   nothing_to_restore: {
-    tone: 'neutral',
+    icon: 'information-circle',
     title: 'Nothing to restore',
     message: 'This store account has no Kerbcheck Pro. Check you’re signed in to the right one.',
   },
   restore_failed: {
-    tone: 'warning',
+    icon: 'alert-circle',
     title: 'Couldn’t restore',
     message: 'The store didn’t answer. Check your connection, then try again.',
   },

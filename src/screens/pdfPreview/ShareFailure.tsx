@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 export function ShareFailure({ format }: { format: 'PDF' | 'CSV' }): ReactElement {
   return (
     <Banner
-      tone="danger"
+      icon="alert-circle"
       title={`Couldn’t share the ${format}`}
       message="Check that this phone has free storage, then try again."
     />

@@ -11,7 +11,6 @@ import { PageHeading } from '../../components/PageHeading';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SignalCard } from '../../components/SignalCard';
-import { ToneChipList } from '../../components/ToneChip';
 import { formatDate, formatDateTime, getLondonDate } from '../../domain/dates';
 import {
   EMPTY_SEARCH_HEADLINE,
@@ -54,10 +53,12 @@ export function RecordContent({ record }: { record: HandoverRecord }): ReactElem
       <Banner
         icon="lock-closed"
         title={`Recorded ${formatDateTime(recordedAt)}`}
-        message="This is what the registers said then. It never changes."
+        message="What the registers said then. It never changes."
       />
+      {warnings.map(({ tone, label }) => (
+        <Banner key={label} tone={tone} message={label} />
+      ))}
       <HeadlineCard headline={assessment?.headline ?? EMPTY_SEARCH_HEADLINE} />
-      {warnings.length > 0 && <ToneChipList chips={warnings} />}
       {notice !== '' && <Banner message={notice} />}
       <SectionHeader title="At the handover" />
       <DetailList details={listAnswers(record)} />

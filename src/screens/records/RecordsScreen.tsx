@@ -54,7 +54,7 @@ export function RecordsScreen({ route, navigation }: RootScreenProps<'Records'>)
       <Column style={styles.header}>
         <SearchField
           label="Filter records"
-          placeholder="Carrier, vehicle, job or date"
+          placeholder="Filter records"
           value={filter}
           onChangeText={setFilter}
         />
@@ -82,7 +82,7 @@ export function RecordsScreen({ route, navigation }: RootScreenProps<'Records'>)
           <EmptyState
             icon="search"
             title="No record matches"
-            message="Try part of a name, a vehicle registration or a month such as Jan 2027."
+            message="Try part of a name, a vehicle registration, a job or a month such as Jan 2027."
           />
         }
       />

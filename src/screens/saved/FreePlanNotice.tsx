@@ -16,7 +16,7 @@ export function FreePlanNotice({ savedCount }: { savedCount: number }): ReactEle
       <ListRow
         icon="bookmark-outline"
         title={`${savedCount} of ${FREE_SAVED_LIMIT} free saves used`}
-        subtitle="These update only when you re-check them. Pro re-checks daily and alerts you."
+        subtitle="These update only when you check them. Pro checks daily and alerts you."
         onPress={() => openPaywall('upgrade')}
       />
     </GroupedList>

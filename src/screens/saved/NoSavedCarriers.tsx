@@ -44,7 +44,7 @@ export function NoSavedCarriers(): ReactElement {
       <GroupedList>
         <ListRow
           icon="cloud-upload-outline"
-          title="Import carriers"
+          title="Import a spreadsheet"
           value={proLabel}
           onPress={() => runWithPro('import', () => navigation.navigate('ImportList'))}
         />

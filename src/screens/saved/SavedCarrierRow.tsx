@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '../../components/AppText';
 import { CarrierRow } from '../../components/CarrierRow';
@@ -46,20 +46,21 @@ export const SavedCarrierRow = memo(function SavedCarrierRow({
   const navigation = useNavigation();
   const today = useToday();
   const removeCarrier = useRemoveCarrier();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
   const isSwiping = useRef(false);
 
   function handleSwipeCompleted(): void {
     removeCarrier(row.carrier);
-    // The list recycles this component for another carrier.
-    swipeable.current?.reset();
+    setSwipeCount((count) => count + 1);
     isSwiping.current = false;
   }
 
   return (
     <GroupedItem isFirst={isFirst} isLast={isLast}>
       <Swipeable
-        ref={swipeable}
+        // The list recycles this row for another carrier. Swipeable's `reset` would leave its tap
+        // gesture enabled, which on a phone cancels the row's presses.
+        key={swipeCount}
         rightThreshold={DELETE_THRESHOLD}
         overshootRight={false}
         renderRightActions={() => <DeleteIndicator />}

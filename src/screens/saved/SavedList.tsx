@@ -25,6 +25,7 @@ import { RecheckStatus } from './RecheckStatus';
 import { SavedCarrierRow } from './SavedCarrierRow';
 import { SavedTitle } from './SavedTitle';
 import { SummaryTiles } from './SummaryTiles';
+import { UnreadableSaves } from './UnreadableSaves';
 
 /** A shorter list is quicker to scan than to filter. */
 const MIN_FILTERABLE_COUNT = 8;
@@ -77,13 +78,14 @@ export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
         <Column>
           <SavedTitle rows={rows} />
           <ProEndedBanner />
+          <UnreadableSaves />
           <RecheckStatus onRetry={recheckAll} />
           <SummaryTiles rows={rows} selectedGroup={group} onSelect={setGroup} />
           <EvidenceButtons />
           {(rows.length >= MIN_FILTERABLE_COUNT || query !== '') && (
             <SearchField
               label="Filter saved carriers"
-              placeholder="Filter by name, number or note"
+              placeholder="Filter carriers"
               value={query}
               onChangeText={setQuery}
             />
@@ -91,22 +93,28 @@ export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <EmptyState icon="funnel-outline" title="No saved carrier matches">
+        <EmptyState
+          icon="funnel-outline"
+          title="No saved carrier matches"
+          message="The filter looks at names, numbers, postcodes and notes."
+        >
           <Button variant="secondary" label="Show all" onPress={clearFilters} />
         </EmptyState>
       }
       ListFooterComponent={
-        <Column style={styles.footer}>
-          <Footnote>Swipe left to delete a carrier. Pull down to re-check them all.</Footnote>
-          <FreePlanNotice savedCount={rows.length} />
-          <Button
-            variant="plain"
-            icon="refresh"
-            label="Re-check all"
-            isLoading={isRefreshing}
-            onPress={recheckAll}
-          />
-        </Column>
+        items.length === 0 ? null : (
+          <Column style={styles.footer}>
+            <Footnote>Swipe left to delete a carrier.</Footnote>
+            <Button
+              variant="secondary"
+              icon="refresh"
+              label="Re-check all"
+              isLoading={isRefreshing}
+              onPress={recheckAll}
+            />
+            <FreePlanNotice savedCount={rows.length} />
+          </Column>
+        )
       }
     />
   );

@@ -6,6 +6,7 @@ import { useSavedRows } from '../../redux/saved/hooks';
 import { NoSavedCarriers } from './NoSavedCarriers';
 import { SavedList } from './SavedList';
 import { SavedTitle } from './SavedTitle';
+import { UnreadableSaves } from './UnreadableSaves';
 
 export function SavedScreen(): ReactElement {
   const rows = useSavedRows();
@@ -17,6 +18,7 @@ export function SavedScreen(): ReactElement {
       ) : (
         <ScrollContent>
           <SavedTitle rows={rows} />
+          <UnreadableSaves />
           <NoSavedCarriers />
         </ScrollContent>
       )}

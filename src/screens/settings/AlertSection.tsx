@@ -14,8 +14,6 @@ import { leadDaysChanged } from '../../redux/settings/slice';
 import { NotificationPrompt } from '../alerts/NotificationPrompt';
 import { useNotificationSettings } from '../alerts/useNotificationSettings';
 
-const PERMISSION_LABELS = { granted: 'On', denied: 'Off', undetermined: 'Not set up' };
-
 const LEAD_DAYS_LABEL = 'Days of warning before expiry';
 const LEAD_DAY_CHOICES = LEAD_DAY_OPTIONS.map((value) => ({ value, label: String(value) }));
 
@@ -24,24 +22,28 @@ export function AlertSection(): ReactElement {
   const isPro = useIsPro();
   const leadDays = useLeadDays();
   const { permission, changePermission } = useNotificationSettings();
+  const needsPrompt = permission === 'denied' || (isPro && permission === 'undetermined');
 
   return (
     <>
       <SectionHeader title="Alerts" trailing={isPro ? undefined : 'Sent with Pro'} />
-      {(isPro || permission === 'denied') && <NotificationPrompt />}
-      <GroupedList>
-        <ListRow
-          kind={permission === 'undetermined' ? 'navigation' : 'link'}
-          icon="notifications-outline"
-          title="Notifications"
-          value={PERMISSION_LABELS[permission]}
-          onPress={changePermission}
-        />
-      </GroupedList>
+      {needsPrompt ? (
+        <NotificationPrompt />
+      ) : (
+        <GroupedList>
+          <ListRow
+            kind={permission === 'undetermined' ? 'navigation' : 'link'}
+            icon="notifications-outline"
+            title="Notifications"
+            value={permission === 'granted' ? 'On' : 'Not set up'}
+            onPress={changePermission}
+          />
+        </GroupedList>
+      )}
       <Card>
         <RowText
           title={LEAD_DAYS_LABEL}
-          subtitle={`A registration shows as expiring for its last ${leadDays} days.`}
+          subtitle={`Shown as expiring for the last ${leadDays} days`}
         />
         <SegmentedControl
           label={LEAD_DAYS_LABEL}

@@ -5,6 +5,7 @@ import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { LegalLinks } from '../paywall/LegalLinks';
 
 const TOPICS: { icon: IconName; title: string; subtitle: string }[] = [
   {
@@ -58,6 +59,7 @@ export function PrivacyScreen(): ReactElement {
             <ListRow key={topic.title} {...topic} />
           ))}
         </GroupedList>
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );

@@ -41,7 +41,7 @@ describe('the audit pack', () => {
     await navigateTo('AuditPack');
 
     expect(screen.getByText('1 of 1 re-check failed')).toBeOnTheScreen();
-    expect(screen.queryByText(/All re-checked/)).toBeNull();
+    expect(screen.queryByText(/re-checked today/)).toBeNull();
   });
 
   it('prints in the PDF that re-checks failed', async () => {

@@ -82,6 +82,35 @@ describe('the review of an import', () => {
     expect(store.getState().saved.byId).toEqual({});
   });
 
+  it('counts the rows that matched and those that need a decision', async () => {
+    await openImport([matchedRow, ambiguousRow, mismatchRow]);
+
+    await pasteList();
+
+    expect(screen.getByText('1 matched · 2 need a look')).toBeOnTheScreen();
+  });
+
+  it('shares only the rows that will not be saved', async () => {
+    const { services } = await openImport([matchedRow, ambiguousRow, mismatchRow]);
+    await pasteList();
+    await press(/Tidewell/, 'checkbox');
+
+    await press('Share the rows that won’t be saved');
+
+    const lines = services.documents.shareCsv.mock.calls[0]?.[0].text.split('\r\n');
+    expect(lines?.slice(1)).toEqual([expect.stringMatching(/^Dave’s Van,,,,4,"Different name/)]);
+  });
+
+  it('asks before another list replaces the choices', async () => {
+    await openImport([ambiguousRow]);
+    await pasteList();
+    await press(/Tidewell/, 'checkbox');
+
+    await press('Change list');
+
+    expect(screen.getByText('Discard your choices?')).toBeOnTheScreen();
+  });
+
   it('accounts for duplicates and carriers that are already saved', async () => {
     const { store } = await openImport([matchedRow, { ...matchedRow, rowNumber: 7 }]);
     await act(() => saveAndSync(store, [matched]));

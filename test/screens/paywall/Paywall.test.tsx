@@ -28,6 +28,13 @@ it('offers three plans at the store’s prices', async () => {
   expect(screen.getByRole('radio', { name: /Lifetime/ })).toHaveTextContent(/£69\.99/);
 });
 
+it('links to the legal pages whose URLs are set', async () => {
+  await openPaywall({}, (services) => (services.legalUrls = { terms: 'https://kerbcheck.test' }));
+
+  expect(screen.getByRole('link', { name: 'Terms of use' })).toBeOnTheScreen();
+  expect(screen.queryByRole('link', { name: 'Privacy policy' })).not.toBeOnTheScreen();
+});
+
 it('purchases the selected plan and closes', async () => {
   const { backend } = await openPaywall();
   await press(/Lifetime/, 'radio');
