@@ -14,12 +14,16 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
 ];
 
+/** No code that these directories test depends on the platform, so one preset runs them. */
+const PLATFORM_INDEPENDENT_TESTS = '<rootDir>/test/(api|domain|redux|theme)/';
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'ios' ? [] : [PLATFORM_INDEPENDENT_TESTS],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
     transformIgnorePatterns: [
@@ -37,5 +41,7 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file also pays for transforming React Native's lazily required modules.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
 };

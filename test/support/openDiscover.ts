@@ -4,9 +4,6 @@ import { createProblem } from './fakeHttpServer';
 import { navigateTo, renderApp } from './renderApp';
 import { buildNationStats, buildOverview } from './statistics';
 
-// A chart never clears its timers, and a real one would fire after the test file has ended.
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 interface StatisticsOptions {
   overview?: StatsOverview;
   nations?: NationStats[];

@@ -1,5 +1,4 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
 
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -8,14 +7,13 @@ import { getAppStore } from '../../src/redux/store';
 import type { TestServices } from './createTestServices';
 import { flushPromises } from './startStore';
 
-// Search waits for a real debounce timer, which a busy machine delays.
-configure({ asyncUtilTimeout: 10_000 });
+// Animations, lists and the navigator set state from timers, and a real timer fires outside `act`.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+// In fake time. It covers the 2 seconds before the slow notice.
+configure({ asyncUtilTimeout: 3000 });
 
-/** The tab navigator sets state 32 ms after it mounts, which must happen inside `act`. */
-const TAB_TRANSITION_MS = 40;
-
-/** A switch of tab animates for a frame before that timer starts. */
-const TAB_SWITCH_MS = TAB_TRANSITION_MS + 20;
+/** Covers a switch of tab and the frames in which a list mounts its rows. */
+const TRANSITION_MS = 100;
 
 const SEARCH_LABEL = 'Search by name, postcode or registration number';
 
@@ -25,7 +23,7 @@ export async function renderApp(services: TestServices) {
   render(<App services={runServices} />);
   // The first wait rehydrates and mounts the screens; the second completes their requests.
   await flushPromises();
-  await act(() => setTimeout(TAB_TRANSITION_MS));
+  await flushPromises();
   return { store: getAppStore(runServices) };
 }
 
@@ -35,7 +33,7 @@ export async function navigateTo<RouteName extends keyof RootParamList>(
 ) {
   act(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
   await flushPromises();
-  if (name === 'Tabs') await act(() => setTimeout(TAB_SWITCH_MS));
+  await act(async () => jest.advanceTimersByTime(TRANSITION_MS));
 }
 
 export async function goBack() {
