@@ -11,7 +11,7 @@ export function preparePage(): void {
   document.head.append(style);
 
   // The browser's back arrow is an image, which could not be fetched after going offline.
-  for (const assetModule of Assets) {
+  for (const assetModule of Assets as number[]) {
     const image = document.createElement('img');
     image.hidden = true;
     image.src = Asset.fromModule(assetModule).uri;

@@ -30,7 +30,7 @@ export const VARIANTS = {
 /** Covers a layout pass and the transition through which the app reads new insets. */
 const RENDER_DELAY_MS = 200;
 
-/** The text that a phone scales: not icons, tab labels or the title of the native header. */
+/** A browser has no font scale, so text is zoomed. Layouts that read the scale do not adapt. */
 const SCALED_TEXT_SELECTOR =
   ':is([dir="auto"], input, textarea):not([aria-hidden], [role="tab"] *, [dir="auto"] *)';
 
@@ -41,9 +41,11 @@ export async function createVariantRenderer(
   const session = await page.context().newCDPSession(page);
 
   return async ({ viewport, insets, colorScheme, textScale }) => {
+    // Chromium drops the change event if a render, such as a resize causes, reads the scheme first.
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate('new Promise(requestAnimationFrame)');
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
     await page.evaluate((cssText) => {
       const styleSheet = new CSSStyleSheet();
       styleSheet.replaceSync(cssText);

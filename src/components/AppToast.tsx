@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useTheme';
+import { createThemedStyles, useHasLargeText } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -19,6 +20,10 @@ const EXTENDED_DURATION_MS = 8000;
 
 /** Clears the tab bar, and a `BottomBar` with one row of buttons and a caption. */
 const BOTTOM_OFFSET = 108;
+/** With large text the buttons stack. */
+const LARGE_TEXT_BOTTOM_OFFSET = 196;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastAction {
   label: string;
@@ -43,17 +48,20 @@ function ToastCard({ icon, params }: { icon: IconName; params: ToastParams }): R
   const styles = useStyles();
   const { text1: message, isVisible, hide, props } = params;
   const { action } = props;
+  const hasLargeText = useHasLargeText();
 
   // The library keeps a dismissed toast mounted, where a screen reader could still reach its action.
   if (!isVisible) {
     return null;
   }
   return (
-    <View style={styles.card}>
-      <Icon name={icon} color="onInverseSurface" />
-      <AppText role="alert" variant="smallStrong" color="onInverseSurface" style={styles.message}>
-        {message}
-      </AppText>
+    <View style={[styles.card, hasLargeText && styles.stackedCard]}>
+      <View style={styles.content}>
+        <Icon name={icon} color="onInverseSurface" />
+        <AppText role="alert" variant="smallStrong" color="onInverseSurface" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && (
         <Pressable
           role="button"
@@ -79,12 +87,19 @@ const TOAST_CONFIG: ToastConfig = Object.fromEntries(
   ]),
 );
 
-/** Hosts the toasts. A native modal screen covers the app's host, so it renders one of its own. */
+/** Hosts the toasts of every screen. */
 export function AppToast(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const bottomOffset = useHasLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
 
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + bottomOffset}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
   );
 }
 
@@ -99,7 +114,25 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.inverseSurface,
   },
-  message: { flex: 1, paddingVertical: SPACING.lg },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  stackedCard: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 0,
+    paddingBottom: SPACING.sm,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.lg },
+  action: {
+    alignItems: 'flex-end',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -5,13 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useTheme';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** A screen's main actions, within reach of the thumb. It is the last child of a `Screen`. */
 export function BottomBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // Inside a tab, the tab bar already clears the home indicator.
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  // The keyboard and the tab bar each clear the home indicator already.
+  const bottomInset = isKeyboardVisible || isInTab ? 0 : insets.bottom;
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>

@@ -12,6 +12,16 @@ import { RegistrationLine } from './RegistrationLine';
 import { RowContainer } from './RowContainer';
 import { ToneChipList } from './ToneChip';
 
+/** A third chip rarely fits on the line. The first two include the worst finding. */
+const MAX_CHIP_COUNT = 2;
+
+function limitChips(chips: readonly Chip[]): { chips: readonly Chip[]; omittedCount: number } {
+  const visibleChips = chips.filter(
+    ({ tone }, index) => index < MAX_CHIP_COUNT || tone === 'danger',
+  );
+  return { chips: visibleChips, omittedCount: chips.length - visibleChips.length };
+}
+
 interface CarrierRowProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -47,7 +57,7 @@ export const CarrierRow = memo(function CarrierRow({
           details={[NATION_DETAILS[carrier.nation].shortName, carrier.postcode]}
         />
         <Column gap="xs" style={styles.status}>
-          <ToneChipList chips={chips} />
+          <ToneChipList {...limitChips(chips)} />
           {footer !== undefined && (
             <AppText variant="caption" color="textSecondary">
               {footer}

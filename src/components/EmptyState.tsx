@@ -25,7 +25,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" style={styles.container}>
-      <Column aria-live="polite" style={styles.explanation}>
+      <Column style={styles.explanation}>
         <IconTile icon={icon} tone={tone} size={64} />
         <AppText role="heading" variant="heading" isCentered>
           {title}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '../theme/metrics';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { RadioOption } from './RadioOption';
 import type { SelectionProps } from './selection';
 
-/** A single-choice row of pills. It goes inside the screen margins and scrolls out to the edges. */
+/** A single-choice row of pills. It fills the screen margins, or scrolls out to the edges. */
 export function FilterChips<Value>({
   label,
   options,
@@ -21,17 +22,17 @@ export function FilterChips<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option) => {
           const isSelected = option.value === selectedValue;
           return (
-            <Pressable
+            <RadioOption
               key={option.label}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(option.value)}
-              style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
+              isSelected={isSelected}
+              onSelect={() => onSelect(option.value)}
+              style={styles.option}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>
                 <AppText
@@ -42,7 +43,7 @@ export function FilterChips<Value>({
                   {option.label}
                 </AppText>
               </View>
-            </Pressable>
+            </RadioOption>
           );
         })}
       </View>
@@ -52,12 +53,12 @@ export function FilterChips<Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  group: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  pressed: { opacity: PRESSED_OPACITY },
+  content: { flexGrow: 1 },
+  group: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  option: { flexGrow: 1 },
   chip: {
     // All four nations and "All" fit across 390 points.
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RowContainer } from './RowContainer';
@@ -33,12 +34,15 @@ export function ListRow({
   onPress,
   kind = 'navigation',
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const trailingIcon = onPress && KIND_ICONS[kind];
   const dangerColor = kind === 'destructive' ? 'danger' : undefined;
 
   return (
     <RowContainer role={kind === 'link' ? 'link' : 'button'} onPress={onPress}>
-      {icon && <Icon name={icon} size={22} color={dangerColor ?? 'textSecondary'} />}
+      {icon && !hasLargeText && (
+        <Icon name={icon} size={22} color={dangerColor ?? 'textSecondary'} />
+      )}
       <View style={styles.content}>
         <RowText title={title} subtitle={subtitle} titleColor={dangerColor} />
         {typeof value === 'string' ? (

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useHasLargeText } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Column } from './Column';
 
@@ -11,12 +12,14 @@ export function PageHeading({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Column gap="xxs">
       <AppText
         selectable
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={hasLargeText || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
       >
         {title}
       </AppText>

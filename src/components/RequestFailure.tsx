@@ -4,6 +4,7 @@ import type { RetryableFailureKind } from '../api/failure';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 export const FAILURE_CONTENT = {
   offline: {
@@ -14,12 +15,12 @@ export const FAILURE_CONTENT = {
   timeout: {
     icon: 'time-outline',
     title: 'That took too long',
-    message: 'Your signal may be weak. Move if you can, then try again.',
+    message: 'Your signal may be weak. Move and try again.',
   },
   server: {
     icon: 'warning-outline',
     title: 'Couldn’t reach Kerbcheck',
-    message: 'The problem may be on our side. Try again in a moment.',
+    message: 'The fault may be ours. Try again shortly.',
   },
 } satisfies Record<RetryableFailureKind, { icon: IconName; title: string; message: string }>;
 
@@ -28,7 +29,7 @@ interface RequestFailureProps {
   onRetry: () => void;
   /** Keep this component mounted during a retry, since it remembers that one was made. */
   isRetrying: boolean;
-  /** Another way to get the job done, shown once a retry has failed too. */
+  /** Another way to get the job done, shown when offline or once a retry has failed too. */
   alternative?: ReactNode;
 }
 
@@ -39,6 +40,7 @@ export function RequestFailure({
   alternative,
 }: RequestFailureProps): ReactElement {
   const [hasRetried, setHasRetried] = useState(false);
+  useAnnouncement(isRetrying ? null : FAILURE_CONTENT[kind].title);
 
   function handleRetry(): void {
     setHasRetried(true);
@@ -48,7 +50,7 @@ export function RequestFailure({
   return (
     <EmptyState tone="neutral" {...FAILURE_CONTENT[kind]}>
       <Button label="Retry" icon="refresh" isLoading={isRetrying} onPress={handleRetry} />
-      {hasRetried && !isRetrying && alternative}
+      {(kind === 'offline' || (hasRetried && !isRetrying)) && alternative}
     </EmptyState>
   );
 }

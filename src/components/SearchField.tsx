@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '../theme/metrics';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
-import { createThemedStyles, useColors } from '../theme/useTheme';
+import { createThemedStyles, useColors, useHasLargeText } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,10 +18,11 @@ interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'max
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.field}>
-      <Icon name="search" color="textSecondary" />
+      {!hasLargeText && <Icon name="search" color="textSecondary" />}
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -68,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     // The caret shows focus; an outline would be drawn inside the field's own border.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    fontFamily: FONT_FAMILIES.medium,
+    fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_STYLES.body.fontSize,
     color: colors.text,
   },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '../theme/metrics';
-import { createThemedStyles } from '../theme/useTheme';
+import { RADIUS, SPACING } from '../theme/metrics';
+import { createThemedStyles, useHasLargeText } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { RadioOption } from './RadioOption';
 import type { SelectionProps } from './selection';
 
 export function SegmentedControl<Value>({
@@ -13,27 +14,27 @@ export function SegmentedControl<Value>({
   onSelect,
 }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         return (
-          <Pressable
+          <RadioOption
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-            style={({ pressed }) => [
+            isSelected={isSelected}
+            onSelect={() => onSelect(option.value)}
+            style={[
               styles.segment,
+              !hasLargeText && styles.equalSegment,
               isSelected && styles.selectedSegment,
-              pressed && styles.pressed,
             ]}
           >
             <AppText variant="smallStrong" color={isSelected ? 'text' : 'textSecondary'} isCentered>
               {option.label}
             </AppText>
-          </Pressable>
+          </RadioOption>
         );
       })}
     </View>
@@ -43,19 +44,19 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS.control,
     backgroundColor: colors.neutralTint,
   },
   segment: {
-    flex: 1,
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
+    flexGrow: 1,
     padding: SPACING.xs,
     borderRadius: RADIUS.control,
     // A border in the track's colour insets the segment without shrinking its touch target.
     borderWidth: 3,
     borderColor: colors.neutralTint,
   },
+  // Large labels keep their own widths, since an equal share could break a word.
+  equalSegment: { flexBasis: 0 },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -4,7 +4,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { Signal } from '../domain/assessment';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { TONE_STYLES } from '../theme/tones';
-import { createThemedStyles, useColors } from '../theme/useTheme';
+import { createThemedStyles, useColors, useHasLargeText } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -33,38 +33,36 @@ interface SignalCardProps {
 export function SignalCard({ signal, isLoading = false, action }: SignalCardProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { color, icon } = TONE_STYLES[signal.tone];
+  const isDanger = signal.tone === 'danger';
 
   const content = (
     <>
-      <IconTile icon={SIGNAL_ICONS[signal.kind]} tone={signal.tone} />
+      {!hasLargeText && <IconTile icon={SIGNAL_ICONS[signal.kind]} tone={signal.tone} />}
       <View style={styles.text}>
         <AppText variant="caption" color="textSecondary">
           {signal.label}
         </AppText>
-        {signal.tone === 'danger' ? (
-          <View style={styles.dangerChip}>
-            <AppText variant="bodyStrong" color={color}>
+        <View style={styles.titleLine}>
+          <View style={[styles.title, isDanger && styles.dangerChip]}>
+            <AppText variant="bodyStrong" color={isDanger ? color : 'text'}>
               {signal.title}
             </AppText>
           </View>
-        ) : (
-          <AppText variant="bodyStrong">{signal.title}</AppText>
-        )}
+          {action && <Icon name={action.icon} size={18} color="accent" />}
+        </View>
         {signal.detail !== null && (
           <AppText variant="small" color="textSecondary">
             {signal.detail}
           </AppText>
         )}
       </View>
-      <View style={styles.indicators}>
-        {action && <Icon name={action.icon} size={18} color="textSecondary" />}
-        {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.neutral} />
-        ) : (
-          <Icon name={icon} color={color} />
-        )}
-      </View>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.neutral} />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
     </>
   );
 
@@ -102,13 +100,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.neutralTint },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
   dangerChip: {
-    alignSelf: 'flex-start',
     marginVertical: SPACING.xxs,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxs,
     borderRadius: RADIUS.chip,
     backgroundColor: colors.dangerTint,
   },
-  indicators: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.xxs },
 }));

@@ -22,12 +22,22 @@ export function ToneChip({ tone, label }: Chip): ReactElement {
   );
 }
 
-export function ToneChipList({ chips }: { chips: readonly Chip[] }): ReactElement {
+interface ToneChipListProps {
+  chips: readonly Chip[];
+  omittedCount?: number;
+}
+
+export function ToneChipList({ chips, omittedCount = 0 }: ToneChipListProps): ReactElement {
   return (
     <View style={styles.list}>
       {chips.map(({ tone, label }) => (
         <ToneChip key={label} tone={tone} label={label} />
       ))}
+      {omittedCount > 0 && (
+        <AppText variant="captionStrong" color="textSecondary">
+          +{omittedCount} more
+        </AppText>
+      )}
     </View>
   );
 }
@@ -43,5 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   label: { flexShrink: 1 },
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
 });

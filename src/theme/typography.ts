@@ -26,3 +26,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Layouts are designed to keep text whole up to this system font scale. */
 export const MAX_FONT_SCALE = 2;
+
+/** Above this scale decoration gives way to text, and text in a fixed space stops growing. */
+export const LARGE_FONT_SCALE = 1.3;

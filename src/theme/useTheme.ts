@@ -1,6 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { COLOR_SCHEMES, type Colors } from './colors';
+import { LARGE_FONT_SCALE } from './typography';
 
 export function useSchemeName(): keyof typeof COLOR_SCHEMES {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -8,6 +9,10 @@ export function useSchemeName(): keyof typeof COLOR_SCHEMES {
 
 export function useColors(): Colors {
   return COLOR_SCHEMES[useSchemeName()];
+}
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }
 
 /** Builds a style sheet once for each colour scheme and returns the hook that selects between them. */

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { openTab, waitForText } from '../../support/accountSteps.ts';
+import { getButton, goBack, openTab, waitForText } from '../../support/accountSteps.ts';
 import { failRequests, stallRequests } from '../pageFaults.ts';
 import type { Scenario } from '../scenario.ts';
 
@@ -57,7 +57,14 @@ export const SCENARIOS: Scenario[] = [
         await stallRequests(page, '/stats', 'timeout');
         await selectOption(page, 'Scotland', 'That took too long');
       },
+      async 'result-loading'(page) {
+        await selectOption(page, 'Overview', 'Latest enforcement');
+        await stallRequests(page, '/carriers', 'loading');
+        await getButton(page, /^FENWARREN/).click();
+        await page.getByRole('progressbar', { name: 'Checking the carrier' }).waitFor();
+      },
       async 'pro-ended'(page) {
+        await goBack(page);
         await page.evaluate('kerbcheckDev.billing.expire()');
         await waitForText(page, /^Purchase/);
       },

@@ -68,6 +68,11 @@ export const SCENARIOS: Scenario[] = [
         await stallRequests(page, '/search', 'slow');
         await searchFor(page, 'marlow', 'taking longer than usual');
       },
+      async 'slow-cached'(page) {
+        await searchFor(page, 'tern point', '1 match');
+        await stallRequests(page, '/search', 'slow');
+        await searchFor(page, 'HU9 1TL', 'Stored on this phone');
+      },
       async timeout(page) {
         await stallRequests(page, '/search', 'timeout');
         await searchFor(page, 'quillon', 'That took too long');

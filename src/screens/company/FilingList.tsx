@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { api } from '../../api/api';
 import { getFailure, getRetryableKind } from '../../api/failure';
+import type { Filing } from '../../api/types';
 import { Column } from '../../components/Column';
 import { FailureBanner } from '../../components/FailureBanner';
 import { GroupedItem, GroupedList } from '../../components/GroupedList';
@@ -21,6 +22,12 @@ interface FilingListProps {
   companyNumber: string;
   /** Scrolls with the list. */
   header: ReactElement;
+}
+
+/** The date, and the category unless the description names it already. */
+function describeFiling({ date, description, category }: Filing): string {
+  const isCategoryNamed = description.toLowerCase().includes(category.toLowerCase());
+  return joinParts([formatDate(date), isCategoryNamed ? null : category]);
 }
 
 export function FilingList({ companyNumber, header }: FilingListProps): ReactElement {
@@ -69,12 +76,11 @@ export function FilingList({ companyNumber, header }: FilingListProps): ReactEle
     <FlashList
       {...scrollProps}
       data={filings}
+      // Pages are only appended, so no row needs holding in place.
+      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
         <GroupedItem isFirst={index === 0} isLast={index === filings.length - 1}>
-          <ListRow
-            title={item.description}
-            subtitle={joinParts([formatDate(item.date), item.category])}
-          />
+          <ListRow title={item.description} subtitle={describeFiling(item)} />
         </GroupedItem>
       )}
       onEndReached={loadMore}

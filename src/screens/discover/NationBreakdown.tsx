@@ -41,7 +41,7 @@ export function NationBreakdown({ stats }: { stats: NationStats }): ReactElement
     <>
       <FigureTiles figures={listSummaryFigures(stats)} />
       <Footnote>
-        Counted on {formatDate(date)}. {sourceNote}, from {regulatorInSentence}.
+        Counted on {formatDate(date)} from data published by {regulatorInSentence}.
       </Footnote>
       <ChartCard title="Renewals by month" trailing={sourceNote}>
         {expiriesByMonth ? (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { CheckSnapshot } from '../../api/types';
-import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
 import { formatDate } from '../../domain/dates';
 import { describeRegisterChange } from '../../domain/registerChanges';
@@ -20,13 +19,10 @@ export function HistorySummary({ snapshot }: { snapshot: CheckSnapshot }): React
     : `No changes seen since ${formatDate(history.observedSince)}`;
 
   return (
-    <GroupedList>
-      <ListRow
-        icon="time-outline"
-        title="Register history"
-        subtitle={summary}
-        onPress={() => navigation.navigate('RegisterHistory', { carrierId: carrier.id })}
-      />
-    </GroupedList>
+    <ListRow
+      title="Register history"
+      subtitle={summary}
+      onPress={() => navigation.navigate('RegisterHistory', { carrierId: carrier.id })}
+    />
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useTheme';
 
 const LABEL = 'Re-check';
-
-/** The native header has a fixed height, which clips a larger label. */
-const MAX_LABELLED_FONT_SCALE = 1.5;
 
 interface RecheckButtonProps {
   isRefreshing: boolean;
@@ -15,13 +13,14 @@ interface RecheckButtonProps {
 }
 
 export function RecheckButton({ isRefreshing, onPress }: RecheckButtonProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  // The native header has a fixed height, which clips a large label.
+  const hasLargeText = useHasLargeText();
 
   return (
     <Button
       variant="plain"
       icon="refresh"
-      label={fontScale > MAX_LABELLED_FONT_SCALE ? '' : LABEL}
+      label={hasLargeText ? '' : LABEL}
       accessibilityLabel={LABEL}
       isLoading={isRefreshing}
       onPress={onPress}

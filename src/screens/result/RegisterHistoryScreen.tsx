@@ -37,8 +37,8 @@ function renderTimeline(snapshot: CheckSnapshot): ReactElement {
         </View>
       </Card>
       <Footnote>
-        {describeObservationStart(history.observedSince)} A change is dated by the first register
-        file that showed it.
+        {describeObservationStart(history.observedSince)} Each date is when the register’s data
+        first showed the change.
       </Footnote>
     </ScrollContent>
   );

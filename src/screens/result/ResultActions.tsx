@@ -13,6 +13,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { useSavedCarrier } from '../../redux/saved/hooks';
 import { saveCarriers } from '../../redux/saved/thunks';
 import { useServices } from '../../services/ServicesContext';
+import { LARGE_FONT_SCALE } from '../../theme/typography';
 import { useProGate } from '../paywall/useProGate';
 import { useRemoveCarrier } from '../saved/useRemoveCarrier';
 import type { CheckProps } from './CheckProps';
@@ -69,7 +70,13 @@ export function ResultActions({ carrier, query }: Omit<CheckProps, 'snapshot'>):
         )}
         <Button icon="document-text-outline" label="Export PDF" onPress={exportPdf} />
       </ButtonRow>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      {/* The bar does not scroll, so at full scale it would cover half of a small screen. */}
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
         {DISCLAIMER}
       </AppText>
     </BottomBar>

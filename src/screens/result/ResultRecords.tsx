@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { formatNumber } from '../../domain/text';
 import { useRecords } from '../../redux/records/hooks';
+import { useSavedCarrier } from '../../redux/saved/hooks';
 import { RecordProblems } from '../records/RecordProblems';
 import { RecordRow } from '../records/RecordRow';
 import type { CheckProps } from './CheckProps';
@@ -16,12 +17,21 @@ export function ResultRecords({ carrier, snapshot, query }: CheckProps): ReactEl
   const navigation = useNavigation();
   const recordList = useRecords({ carrierId: carrier.id });
   const { records } = recordList;
+  const saved = useSavedCarrier(carrier.id);
 
   return (
     <>
-      <SectionHeader title="Handovers" />
+      <SectionHeader title="Your records" />
       <RecordProblems recordList={recordList} />
       <GroupedList>
+        {saved && (
+          <ListRow
+            icon="create-outline"
+            title={saved.note === '' ? 'Add a note' : 'Your note'}
+            subtitle={saved.note || undefined}
+            onPress={() => navigation.navigate('Note', { carrier })}
+          />
+        )}
         <ListRow
           icon="clipboard-outline"
           title="Record a handover"

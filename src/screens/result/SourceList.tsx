@@ -11,12 +11,14 @@ import {
   listSnapshotSources,
   usesEnvironmentAgencyData,
 } from '../../domain/sources';
+import { HistorySummary } from './HistorySummary';
 
 export function SourceList({ snapshot }: { snapshot: CheckSnapshot }): ReactElement {
   return (
     <>
-      <SectionHeader title="Sources" />
+      <SectionHeader title="History and sources" />
       <GroupedList>
+        <HistorySummary snapshot={snapshot} />
         {listSnapshotSources(snapshot).map((source) => (
           <DetailRow key={source.label} {...source} />
         ))}

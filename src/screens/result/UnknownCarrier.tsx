@@ -1,31 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { getRetryableKind } from '../../api/failure';
-import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { RegulatorFallback } from '../../components/RegulatorFallback';
 import { RequestFailure } from '../../components/RequestFailure';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
 import { SlowNotice } from '../../components/SlowNotice';
 import { EMPTY_SEARCH_MESSAGE } from '../../domain/sources';
 import type { CarrierCheck } from '../../redux/checks/hooks';
-
-const SIGNAL_COUNT = 5;
-
-function ResultSkeleton(): ReactElement {
-  return (
-    <Column accessible role="progressbar" aria-label="Checking the carrier" gap="sm">
-      <Skeleton width="75%" height={30} />
-      <Skeleton width="90%" />
-      <Skeleton width="60%" />
-      <Skeleton height={96} />
-      {Array.from({ length: SIGNAL_COUNT }, (_, index) => (
-        <Skeleton key={index} height={66} />
-      ))}
-    </Column>
-  );
-}
+import { ResultSkeleton } from './ResultSkeleton';
 
 /** Result while the phone knows nothing about the carrier but its id. */
 export function UnknownCarrier({ check }: { check: CarrierCheck }): ReactElement {

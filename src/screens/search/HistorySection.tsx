@@ -18,8 +18,20 @@ interface HistorySectionProps {
   onRepeatSearch: (query: string, nation: Nation | null) => void;
 }
 
+/** A search with one result adds nothing to that carrier's own row. */
+function omitRedundantSearches(items: HistoryItem[]): HistoryItem[] {
+  const carrierIds = new Set(
+    items.flatMap((item) => (item.kind === 'carrier' ? item.carrier.id : [])),
+  );
+  return items.filter((item) => {
+    if (item.kind === 'carrier') return true;
+    const { results } = item.page;
+    return results.length > 1 || !results.some(({ id }) => carrierIds.has(id));
+  });
+}
+
 export function HistorySection({ onRepeatSearch }: HistorySectionProps): ReactElement {
-  const items = useHistory();
+  const items = omitRedundantSearches(useHistory());
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
 

@@ -7,6 +7,7 @@ import { Footnote } from '../../components/Footnote';
 import { NextPageStatus } from '../../components/NextPageStatus';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SlowNotice } from '../../components/SlowNotice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { describeSearchedRegisters } from '../../domain/sources';
 import { formatCount } from '../../domain/text';
 import type { CarrierSearch } from '../../redux/search/useCarrierSearch';
@@ -31,6 +32,7 @@ export function Matches({ query, search, page }: MatchesProps): ReactElement {
   const rows = useMemo(() => page.results.map((carrier) => ({ carrier, dates: page })), [page]);
   // The previous query's rows stay while the next loads, so the header must not describe them.
   const isLoading = search.status === 'loading';
+  useAnnouncement(isLoading ? null : describeMatchCount(page));
 
   const header = isLoading ? (
     <Column>

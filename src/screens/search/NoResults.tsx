@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RegulatorList } from '../../components/RegulatorList';
 import { ToneChip } from '../../components/ToneChip';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { NATIONS } from '../../domain/nations';
 import { describeSourceDate, EMPTY_SEARCH_MESSAGE, getSourceDate } from '../../domain/sources';
 import { RecordHandoverAction } from './RecordHandoverAction';
@@ -18,6 +19,8 @@ interface NoResultsProps {
 }
 
 export function NoResults({ query, nation, page, onClearNation }: NoResultsProps): ReactElement {
+  useAnnouncement(EMPTY_SEARCH_MESSAGE);
+
   function renderSearchStatus(registerNation: Nation): ReactElement {
     const sourceDate = getSourceDate(page, registerNation);
     return sourceDate ? (

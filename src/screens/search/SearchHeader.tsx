@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { BrandHeader } from '../../components/BrandHeader';
 import { BrandMark } from '../../components/BrandMark';
 import { SearchField } from '../../components/SearchField';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { MAX_QUERY_LENGTH } from '../../domain/limits';
 import { SPACING } from '../../theme/metrics';
 
@@ -26,10 +27,11 @@ interface SearchHeaderProps {
 
 export function SearchHeader({ text, onChangeText, onSubmit }: SearchHeaderProps): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <BrandHeader>
-      {text === '' && (
+      {text === '' && !isKeyboardVisible && (
         <Animated.View entering={FadeIn} style={styles.introduction}>
           <View style={styles.brand}>
             <BrandMark />

@@ -5,9 +5,6 @@ import { getRetryableKind } from '../../api/failure';
 import type { Nation } from '../../api/types';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/Skeleton';
-import { SlowNotice } from '../../components/SlowNotice';
 import { useCarrierSearch } from '../../redux/search/useCarrierSearch';
 import { useIsOnline } from '../../redux/session/hooks';
 import { SPACING } from '../../theme/metrics';
@@ -16,6 +13,7 @@ import { Matches } from './Matches';
 import { NationFilter } from './NationFilter';
 import { NoResults } from './NoResults';
 import { OfflineBanner } from './OfflineBanner';
+import { PendingSearch } from './PendingSearch';
 import { RecentSection } from './RecentSection';
 import { SearchFailure } from './SearchFailure';
 import { SearchHeader } from './SearchHeader';
@@ -56,16 +54,7 @@ export function SearchScreen(): ReactElement {
         />
       );
     }
-    // A number that differs by one digit is another firm, so its row must not stay while loading.
-    if (page === null || (status === 'loading' && page.queryType === 'number')) {
-      return (
-        <ScrollContent key="loading">
-          <SlowNotice />
-          <SectionHeader title="Searching…" />
-          <SkeletonList label="Searching the registers" rowCount={4} />
-        </ScrollContent>
-      );
-    }
+    if (page === null) return <PendingSearch query={query} nation={nation} />;
     if (page.results.length === 0) {
       return (
         <ScrollContent key="empty">

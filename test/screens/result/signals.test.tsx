@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { buildCarrier, buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
@@ -121,4 +121,12 @@ describe('a lapsed registration with a successor', () => {
 
     expect(screen.getByText('Lapsed 24 Dec 2026')).toBeOnTheScreen();
   });
+});
+
+it('announces the headline and the next step to a screen reader', async () => {
+  await openResult(buildSnapshot());
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Registered to carry waste. Check this name matches the van and the paperwork.',
+  );
 });

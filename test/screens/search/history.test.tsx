@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCarrier } from '../../support/builders';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { press, renderApp, searchFor } from '../../support/renderApp';
+import { goBack, press, renderApp, searchFor } from '../../support/renderApp';
 
 async function restartOffline(services: TestServices) {
   screen.unmount();
@@ -69,4 +69,35 @@ it('does not report an uncached query as no match while offline', async () => {
 
   expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
   expect(screen.queryByText(/No registered carrier found/)).not.toBeOnTheScreen();
+});
+
+it('lists a number search and the carrier that it opened as one row', async () => {
+  await renderApp(createTestServices());
+  await searchFor('CBDU900412');
+  await press(/Marlow Vale Skips Ltd/);
+  await goBack();
+
+  await press('Clear search');
+
+  expect(screen.getAllByRole('button', { name: /CBDU900412/ })).toHaveLength(1);
+});
+
+it('offers the stored matches while a search is slow', async () => {
+  const services = createTestServices();
+  await renderApp(services);
+  await searchFor('LS10 2RU');
+  services.backend.holdNextResponse('GET /search');
+
+  await searchFor('marlow');
+
+  expect(await screen.findByRole('heading', { name: 'Stored on this phone' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Marlow Vale Skips Ltd/ })).toBeOnTheScreen();
+});
+
+it('offers the regulators without a retry while offline', async () => {
+  await renderApp(createTestServices({ isOnline: false }));
+
+  await searchFor('marlow');
+
+  expect(screen.getByRole('button', { name: 'Call the Environment Agency' })).toBeOnTheScreen();
 });

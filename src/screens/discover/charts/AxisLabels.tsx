@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-
-/** Larger labels would overlap. The table beneath the chart has the figures at full size. */
-const MAX_LABEL_FONT_SCALE = 1.3;
+import { LARGE_FONT_SCALE } from '../../../theme/typography';
 
 interface AxisLabelsProps {
   labels: readonly string[];
@@ -23,7 +21,8 @@ export function AxisLabels({ labels, style, labelWidth }: AxisLabelsProps): Reac
           variant="caption"
           color="textSecondary"
           isCentered
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          // Larger labels would overlap. The table beneath has the figures at full size.
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
           style={{ width: labelWidth }}
         >
           {label}
