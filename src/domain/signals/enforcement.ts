@@ -82,7 +82,7 @@ function assessUnlinked(carrier: Carrier, snapshot: CheckSnapshot): SignalResult
         ? {
             tone: 'neutral',
             title: MATCH_BASIS_LABELS.name_only,
-            detail: POSSIBLE_MATCH_EXPLANATION,
+            detail: 'Same name, but it may be a different business',
           }
         : { tone: 'neutral', title: 'None found', detail: 'Environment Agency cases only' };
   }

@@ -52,7 +52,7 @@ function assessLapsed(context: SignalContext): RegistrationResult {
   // A Northern Irish registration can stay in force while its renewal is pending.
   const isNorthernIrish = nation === 'NI';
   const detail = joinSentences([
-    isNorthernIrish && 'The register shows it expired. A renewal may be pending.',
+    isNorthernIrish && 'A renewal may be pending.',
     getPossibleRenewal(context),
   ]);
   return createEndedResult(
