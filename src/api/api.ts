@@ -23,7 +23,7 @@ const MAX_SEARCH_PAGE = 25;
 /** Leaves time to upload 5 MB over a mobile connection. */
 const IMPORT_TIMEOUT_MS = 60_000;
 
-export interface SearchArguments {
+interface SearchArguments {
   query: string;
   nation: Nation | null;
 }

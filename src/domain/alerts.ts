@@ -7,7 +7,7 @@ import { describePossibleRenewal } from './registration';
 import { formatCount, joinSentences } from './text';
 import type { Tone } from './tone';
 
-export interface AlertDescription {
+interface AlertDescription {
   tone: Tone;
   title: string;
   /** Uses absolute dates only, because an alert can be read weeks after it was raised. */

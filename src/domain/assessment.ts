@@ -18,7 +18,7 @@ import type {
 import { capitalise, joinSentences } from './text';
 import type { Chip } from './tone';
 
-export type { Headline, Signal, SignalKind };
+export type { Headline, Signal };
 
 export interface AssessmentInput {
   /** The newest register row. It decides the registration, even if `snapshot` holds an older one. */

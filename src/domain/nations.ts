@@ -2,7 +2,7 @@ import type { Carrier, Nation } from '../api/types';
 
 export const NATIONS = ['ENG', 'SCO', 'WAL', 'NI'] as const satisfies readonly Nation[];
 
-export interface NationDetails {
+interface NationDetails {
   name: string;
   shortName: string;
   regulator: string;

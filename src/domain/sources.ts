@@ -20,7 +20,7 @@ export const EMPTY_SEARCH_MESSAGE =
 export const ENVIRONMENT_AGENCY_ATTRIBUTION =
   'Contains Environment Agency information © Environment Agency and/or database right';
 
-export interface SourceDetails {
+interface SourceDetails {
   name: string;
   publisher: string;
   updateFrequency: string;

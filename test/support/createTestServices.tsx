@@ -10,7 +10,7 @@ import { buildSnapshot, NOW } from './builders';
 import { createFakeBackend } from './fakeBackend';
 import { createMemoryStorage } from './memoryStorage';
 
-export interface TestServiceOptions {
+interface TestServiceOptions {
   /** The carriers that the backend knows. By default, `buildSnapshot()`. */
   snapshots?: CheckSnapshot[];
   isOnline?: boolean;

@@ -20,7 +20,7 @@ export interface FakeResponse {
 export type RouteHandler = (request: FakeRequest) => FakeResponse;
 
 /** A status code is answered with a problem. */
-export type Fault = number | 'timeout' | 'unreachable';
+type Fault = number | 'timeout' | 'unreachable';
 
 export function createProblem(status: number, detail = 'Simulated failure'): FakeResponse {
   return { status, body: { type: 'about:blank', title: 'Problem', status, detail } };

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../src/services/types';
 const MAX_VARIABLE_COUNT = 999;
 const MAX_VALUE_LENGTH = 2 * 1024 * 1024;
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   values: Map<string, string>;
   isReadFailing: boolean;
   isWriteFailing: boolean;

@@ -9,8 +9,8 @@ import { entitlementChanged } from './slice';
 
 /** `refused`: the store reported a purchase that the server did not accept. */
 type ActivationOutcome = 'activated' | 'refused';
-export type PurchaseOutcome = ActivationOutcome | 'pending' | 'cancelled' | 'failed';
-export type RestoreOutcome = ActivationOutcome | 'nothing_to_restore' | 'failed';
+type PurchaseOutcome = ActivationOutcome | 'pending' | 'cancelled' | 'failed';
+type RestoreOutcome = ActivationOutcome | 'nothing_to_restore' | 'failed';
 
 /** A failed sync still activates Pro: the user has paid, and the sync is retried. */
 function activateEntitlement(entitlement: Entitlement): AppThunk<Promise<ActivationOutcome>> {

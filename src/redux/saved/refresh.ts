@@ -19,7 +19,7 @@ const MAX_STORE_UPDATE_COUNT = 5;
 const AUTOMATIC_REFRESH_INTERVAL_MS = 60 * 60 * 1000;
 
 /** `pro_required`: Pro has ended, and the list is longer than the free limit. */
-export type RefreshOutcome = 'refreshed' | 'failed' | 'pro_required';
+type RefreshOutcome = 'refreshed' | 'failed' | 'pro_required';
 
 function selectCanRefresh(state: RootState): boolean {
   return selectIsPro(state) || selectSavedIds(state).length <= FREE_SAVED_LIMIT;
