@@ -93,6 +93,16 @@ test('a 150-row irregular spreadsheet becomes an audit pack that lists every car
   expect(pages[1]).toContain('No. Carrier Registration Result Expiry date Checked');
 });
 
+test('Saved mounts only the first rows of a long list that was imported over it', async () => {
+  const page = await openProInstall();
+  await importFile(page, buildIrregularList(listContractors(149), []));
+
+  await getButton(page, 'Save 149 carriers').click();
+  await page.getByText('Checked today').first().waitFor();
+
+  expect(await page.getByText(/Checked today|Not checked yet/).count()).toBeLessThan(50);
+});
+
 test('the carriers CSV moves a list, with its notes, to a new install', async () => {
   const { welshAccents, irishAccents, scottish, sharedNumberInWales } = NAMED_FIRMS;
   const rows = [

@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -48,6 +49,8 @@ export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
   const [group, setGroup] = useState<SavedGroup | null>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const list = useRef<FlashListRef<SavedListItem>>(null);
+  useScrollToTop(list);
 
   const items = useMemo(() => {
     const groupRows = rows.filter((row) => group === null || getSavedGroup(row) === group);
@@ -68,6 +71,7 @@ export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
   return (
     <FlashList
       {...scrollProps}
+      ref={list}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
