@@ -49,7 +49,9 @@ export function buildRecordReport(record: HandoverRecord, exportedAt: Date): Pdf
     title: 'Waste handover record',
     fileName: buildFileName(['handover', identifier], recordedAt, 'pdf'),
     exportedAt,
-    body: html`<p class="dateline">As of ${formatUkTime(recordedAt)}</p>
-      ${isCarrier ? renderCarrierRecord(record, subject) : renderEmptySearchRecord(record, subject)}`,
+    body: html`<div class="handover">
+      <p class="dateline">As of ${formatUkTime(recordedAt)}</p>
+      ${isCarrier ? renderCarrierRecord(record, subject) : renderEmptySearchRecord(record, subject)}
+    </div>`,
   });
 }

@@ -99,8 +99,8 @@ header {
 .entry tr { border: 0; }
 .entry th { width: 54pt; }
 .entry th, .entry td { padding: 0 0 1pt; }
-.entry .detail { display: inline; }
-.entry .detail::before { content: ' · '; }
+:is(.entry, .handover) .detail { display: inline; }
+:is(.entry, .handover) .detail::before { content: ' · '; }
 .provenance { margin-top: 1pt; font-size: 7pt; }
 @media screen { body { max-width: 595pt; margin: auto; padding: 14pt; } }
 @media screen and (max-width: 400pt) {

@@ -17,7 +17,7 @@ export function NoAlerts(): ReactElement {
     <EmptyState
       icon="notifications-outline"
       title={kind === 'active' ? 'No alerts yet' : 'Alerts are part of Pro'}
-      message="Pro re-checks your saved carriers daily and tells you about:"
+      message="Pro re-checks your saved carriers every day, and tells you when any of these change."
     >
       <GroupedList>
         <ListRow

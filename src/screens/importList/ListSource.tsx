@@ -34,8 +34,7 @@ export function ListSource({ match, text, onChangeText }: ListSourceProps): Reac
     <>
       <ScrollContent>
         <AppText color="textSecondary">
-          Check all your contractors at once, in all four nations. Nothing is saved until you’ve
-          reviewed it.
+          Check all your contractors at once, in all four nations. You choose which to save.
         </AppText>
         <Card>
           <RowText

@@ -124,11 +124,13 @@ export function ReviewList({
       ListHeaderComponent={
         <Column gap="sm">
           <View style={styles.summary}>
-            <PageHeading title={`${formatCount(rows.length, 'row')} read`}>
-              <AppText variant="small" color="textSecondary">
-                {summariseSections(sections)}
-              </AppText>
-            </PageHeading>
+            <View style={styles.heading}>
+              <PageHeading title={`${formatCount(rows.length, 'row')} read`}>
+                <AppText variant="small" color="textSecondary">
+                  {summariseSections(sections)}
+                </AppText>
+              </PageHeading>
+            </View>
             <Button variant="plain" label="Change list" onPress={onChangeList} />
           </View>
           {unsearchedMessage !== null && <Banner tone="warning" message={unsearchedMessage} />}
@@ -153,5 +155,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  heading: { flexShrink: 1 },
   groupHeader: { paddingVertical: SPACING.sm },
 });

@@ -8,6 +8,7 @@ import { Column } from '../../components/Column';
 import { Icon, type IconName } from '../../components/Icon';
 import { PAYWALL_REASON_MESSAGES, type PaywallReason } from '../../domain/pro';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { LARGE_FONT_SCALE } from '../../theme/typography';
 
 const BENEFITS: { icon: IconName; label: string }[] = [
   { icon: 'notifications-outline', label: 'Daily re-checks, with alerts' },
@@ -26,7 +27,7 @@ export function PaywallHeader({ reason }: { reason: PaywallReason }): ReactEleme
             Kerbcheck Pro
           </AppText>
         </View>
-        <AppText variant="display" color="onBrand">
+        <AppText variant="display" color="onBrand" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
           Know before a registration lapses
         </AppText>
         <AppText variant="smallStrong" color="brandYellow">

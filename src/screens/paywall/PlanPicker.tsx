@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { RadioRow } from '../../components/ChoiceRows';
@@ -7,11 +7,8 @@ import { Column } from '../../components/Column';
 import { joinParts } from '../../domain/text';
 import type { Plan, PlanId } from '../../services/types';
 import { RADIUS } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useTheme';
+import { createThemedStyles, useHasLargeText } from '../../theme/useTheme';
 import { describePlan, PLAN_DETAILS } from './plans';
-
-/** With larger text, a price beside the plan's name would break the name mid-word. */
-const MAX_INLINE_PRICE_FONT_SCALE = 1.3;
 
 interface PlanPickerProps {
   plans: Plan[];
@@ -21,7 +18,8 @@ interface PlanPickerProps {
 
 export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps): ReactElement {
   const styles = useStyles();
-  const isPriceInline = useWindowDimensions().fontScale <= MAX_INLINE_PRICE_FONT_SCALE;
+  // With large text, a price beside the plan's name would break the name mid-word.
+  const isPriceInline = !useHasLargeText();
 
   return (
     <Column role="radiogroup" aria-label="Plan" gap="sm">
