@@ -8,6 +8,7 @@ import type { Environment } from '../support/environment.ts';
 import { resetPageFaults } from './pageFaults.ts';
 
 const SCENARIO_DIRECTORY = new URL('scenarios/', import.meta.url);
+const RENDER_DELAY_MS = 100;
 
 type StepServer = Pick<DevControls, 'runRecheck'> & Pick<Environment, 'apiUrl'>;
 
@@ -40,6 +41,21 @@ export async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap(({ SCENARIOS }) => SCENARIOS);
 }
 
+/** Waits for fades and transitions, but not for spinners, which never finish. */
+async function waitForAnimations(page: Page): Promise<void> {
+  await page.evaluate('new Promise(requestAnimationFrame)');
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== 'running' || effect?.getTiming().iterations === Infinity,
+      ),
+  );
+  // A dialog gets its role in the render that follows its fade.
+  await page.waitForTimeout(RENDER_DELAY_MS);
+}
+
 /** Calls `onState` after each step. */
 export async function runScenario(
   { name, installOptions, steps }: Scenario,
@@ -53,6 +69,7 @@ export async function runScenario(
     const stateName = `${name}-${stepName}`;
     try {
       await runStep(page, server);
+      await waitForAnimations(page);
       await onState(page, stateName);
       if (pageErrors.length > 0) throw pageErrors[0];
       await resetPageFaults(page);

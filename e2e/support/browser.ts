@@ -42,6 +42,8 @@ export function launchBrowser({ apiUrl }: Environment): Promise<Browser> {
     args: [
       '--disable-background-networking',
       '--no-proxy-server',
+      // Phones do not hint fonts, and hinting changes where text wraps.
+      '--font-render-hinting=none',
       `--host-resolver-rules=MAP ${BUILD_API_HOST} ${new URL(apiUrl).host}, MAP * ~NOTFOUND`,
     ],
   });

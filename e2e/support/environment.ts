@@ -16,7 +16,7 @@ export interface Environment {
   buildDirectory: string;
 }
 
-export interface RunningEnvironment {
+interface RunningEnvironment {
   environment: Environment;
   stop(): Promise<void>;
 }

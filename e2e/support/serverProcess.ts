@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 const SERVER_DIRECTORY = fileURLToPath(new URL('../../server', import.meta.url));
 const READY_MESSAGE = /^API ready at (\S+)/;
 
-export interface ServerProcess {
+interface ServerProcess {
   apiUrl: string;
   stop(): Promise<void>;
 }

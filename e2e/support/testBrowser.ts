@@ -6,7 +6,7 @@ import { createDevControls } from './devControls.ts';
 import type { DevControls } from './devControls.ts';
 import type { Environment } from './environment.ts';
 
-export interface TestBrowser extends DevControls {
+interface TestBrowser extends DevControls {
   browser: Browser;
   environment: Environment;
   openApp(options?: InstallOptions): Promise<Install>;

@@ -2,8 +2,9 @@ import type { Page } from 'playwright-core';
 import { NAMED_FIRMS } from '../../../server/dev/fixtures/namedCases.ts';
 import type { FixtureFirm } from '../../../server/dev/fixtures/types.ts';
 import type { CheckSnapshot } from '../../../src/api/types.ts';
-import { getButton, goBack, openResult, waitForText } from '../../support/accountSteps.ts';
+import { goBack, openResult, waitForText } from '../../support/accountSteps.ts';
 import { editResponses, failRequests, stallRequests, suspendToastTimer } from '../pageFaults.ts';
+import { pressButton } from '../savedSteps.ts';
 import type { Scenario } from '../scenario.ts';
 
 const CHECKED_TEXT = /^Checked today/;
@@ -24,27 +25,22 @@ async function showResult(
   await waitForText(page, expectedText);
 }
 
-async function openDetail(page: Page, buttonName: RegExp, expectedText: string): Promise<void> {
-  await getButton(page, buttonName).click();
-  await waitForText(page, expectedText);
-}
-
 export const SCENARIOS: Scenario[] = [
   {
     name: 'result',
     steps: {
       current: (page) => showResult(page, NAMED_FIRMS.allClear),
-      'register-history': (page) => openDetail(page, /^Register history/, 'History begins'),
+      'register-history': (page) => pressButton(page, /^Register history/, 'History begins'),
       lapsed: (page) => showResult(page, NAMED_FIRMS.expiredYesterday),
-      enforcement: (page) => openDetail(page, /^Enforcement/, 'Legislation'),
+      enforcement: (page) => pressButton(page, /^Enforcement/, 'Legislation'),
       async company(page) {
         await goBack(page);
-        await openDetail(page, /^Company/, 'newest first');
+        await pressButton(page, /^Company/, 'newest first');
       },
       expiring: (page) => showResult(page, NAMED_FIRMS.welshExpiring),
       async saved(page) {
         await suspendToastTimer(page);
-        await openDetail(page, /^Save$/, 'Added to Saved');
+        await pressButton(page, /^Save$/, 'Added to Saved');
       },
     },
   },
@@ -60,9 +56,9 @@ export const SCENARIOS: Scenario[] = [
       scotland: (page) => showResult(page, NAMED_FIRMS.scottish),
       'company-name-differs': (page) => showResult(page, NAMED_FIRMS.companyNameDiffers),
       'possible-match': (page) => showResult(page, NAMED_FIRMS.namesakeOfConvictedFirm),
-      'possible-match-detail': (page) => openDetail(page, /^Enforcement/, 'Possible matches'),
+      'possible-match-detail': (page) => pressButton(page, /^Enforcement/, 'Possible matches'),
       'long-name': (page) => showResult(page, NAMED_FIRMS.longName),
-      'long-name-company': (page) => openDetail(page, /^Company/, 'newest first'),
+      'long-name-company': (page) => pressButton(page, /^Company/, 'newest first'),
       async 'company-unavailable'(page, server) {
         await editResponses<CheckSnapshot>(page, server, '/carriers', (snapshot) => ({
           ...snapshot,
@@ -96,17 +92,17 @@ export const SCENARIOS: Scenario[] = [
       async 'filings-error'(page) {
         await failRequests(page, '/companies');
         await showResult(page, NAMED_FIRMS.companyInLiquidation);
-        await openDetail(page, /^Company/, 'Couldn’t reach Kerbcheck');
+        await pressButton(page, /^Company/, 'Couldn’t reach Kerbcheck');
       },
       async 'filings-loading'(page) {
         await stallRequests(page, '/companies', 'loading');
         await showResult(page, NAMED_FIRMS.allClear);
-        await openDetail(page, /^Company/, 'Filings');
+        await pressButton(page, /^Company/, 'Filings');
       },
       async 'offline-cached'(page) {
         await page.context().setOffline(true);
         await goBack(page);
-        await openDetail(page, /^Re-check$/, 'Showing your last check');
+        await pressButton(page, /^Re-check$/, 'Showing your last check');
       },
     },
   },

@@ -13,11 +13,10 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'search',
     steps: {
-      'first-use': (page) =>
-        page
-          .getByRole('progressbar')
-          .waitFor({ state: 'detached' })
-          .then(() => waitForText(page, 'No searches yet')),
+      async 'first-use'(page) {
+        await waitForText(page, 'No searches yet');
+        await page.getByRole('progressbar').waitFor({ state: 'detached' });
+      },
       results: (page) => searchFor(page, 'marlow vale', /^\d+ matches/),
       'near-matches': (page) => searchFor(page, 'glenara', /near match/),
       'long-name': (page) => searchFor(page, 'wessendale', NAMED_FIRMS.longName.name),
