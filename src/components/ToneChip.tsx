@@ -34,8 +34,8 @@ export function ToneChipList({ chips, omittedCount = 0 }: ToneChipListProps): Re
         <ToneChip key={label} tone={tone} label={label} />
       ))}
       {omittedCount > 0 && (
-        <AppText variant="captionStrong" color="textSecondary">
-          +{omittedCount} more
+        <AppText variant="captionStrong" color="textSecondary" style={styles.omittedCount}>
+          +{omittedCount}
         </AppText>
       )}
     </View>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   label: { flexShrink: 1 },
+  omittedCount: { paddingHorizontal: SPACING.xxs },
   list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
 });

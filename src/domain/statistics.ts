@@ -81,7 +81,7 @@ export function describeTrendCoverage(days: readonly DailyCounts[]): string {
     const dayCount = days.filter((day) => day.newCountNations.includes(nation)).length;
     return `${NATION_DETAILS[nation].name} ${dayCount === 0 ? 'none' : dayCount}`;
   });
-  return `Days on which each register was updated: ${dayCounts.join(', ')}.`;
+  return `Each register counts only on the days it was updated: ${dayCounts.join(', ')}.`;
 }
 
 function summariseSeries(days: readonly DailyCounts[], key: 'newCount' | 'lapsedCount'): string {

@@ -2,7 +2,6 @@
 const BRAND_COLORS = {
   brand: '#12264A',
   onBrand: '#FFFFFF',
-  onBrandSecondary: '#C5D0E4',
   brandYellow: '#FFD23F',
 };
 

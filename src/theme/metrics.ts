@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 /** Points. `lg` is also the screen margin and the padding of a card. */
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { chip: 8, control: 14, card: 16, header: 24, pill: 999 } as const;
 

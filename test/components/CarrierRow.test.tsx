@@ -18,7 +18,7 @@ function renderRow() {
 it('counts the warnings that follow the second chip', () => {
   renderRow();
 
-  expect(screen.getByText('+1 more')).toBeOnTheScreen();
+  expect(screen.getByText('+1')).toBeOnTheScreen();
   expect(screen.queryByText('Filings overdue')).not.toBeOnTheScreen();
 });
 

@@ -19,19 +19,16 @@ export function renderEvidenceScreens(): ReactElement {
         <RootStack.Screen name="RecordPdf" component={RecordPdfScreen} />
         <RootStack.Screen name="AuditPackPdf" component={AuditPackPdfScreen} />
       </RootStack.Group>
-      {/* The long-press menu of iOS's back button would bypass a DiscardGuard. */}
-      <RootStack.Group screenOptions={{ headerBackButtonMenuEnabled: false }}>
-        <RootStack.Screen
-          name="ImportList"
-          component={ImportListScreen}
-          options={{ title: 'Import a list' }}
-        />
-        <RootStack.Screen
-          name="HandoverForm"
-          component={HandoverFormScreen}
-          options={{ title: 'Record a handover' }}
-        />
-      </RootStack.Group>
+      <RootStack.Screen
+        name="ImportList"
+        component={ImportListScreen}
+        options={{ title: 'Import a list' }}
+      />
+      <RootStack.Screen
+        name="HandoverForm"
+        component={HandoverFormScreen}
+        options={{ title: 'Record a handover' }}
+      />
       <RootStack.Screen
         name="Records"
         component={RecordsScreen}

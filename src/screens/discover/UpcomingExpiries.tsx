@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Carrier, SourceDate } from '../../api/types';
-import { CarrierRow } from '../../components/CarrierRow';
 import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { formatDate } from '../../domain/dates';
 import { describeSourceDate } from '../../domain/sources';
 import { NO_DATA } from '../../domain/statistics';
-import { useAssessment } from '../../redux/checks/hooks';
+import { AssessedCarrierRow } from '../search/AssessedCarrierRow';
 
 interface UpcomingExpiriesProps {
   /** Null if the register publishes no expiry dates. */
@@ -29,31 +27,19 @@ export function UpcomingExpiries({ carriers, sourceDate }: UpcomingExpiriesProps
           <ListRow title="None due" subtitle="No registration in force has an expiry date." />
         )}
         {carriers?.map((carrier) => (
-          <ExpiryRow key={carrier.id} carrier={carrier} sourceDate={sourceDate} />
+          <AssessedCarrierRow
+            key={carrier.id}
+            carrier={carrier}
+            dates={{
+              sourceDates: { [carrier.nation]: sourceDate.date },
+              sourceDateKinds: { [carrier.nation]: sourceDate.kind },
+            }}
+            footer={
+              carrier.expiryDate ? `Expiry date ${formatDate(carrier.expiryDate)}` : undefined
+            }
+          />
         ))}
       </GroupedList>
     </>
-  );
-}
-
-interface ExpiryRowProps {
-  carrier: Carrier;
-  sourceDate: SourceDate;
-}
-
-function ExpiryRow({ carrier, sourceDate }: ExpiryRowProps): ReactElement {
-  const navigation = useNavigation();
-  const { chips } = useAssessment(carrier, {
-    sourceDates: { [carrier.nation]: sourceDate.date },
-    sourceDateKinds: { [carrier.nation]: sourceDate.kind },
-  });
-
-  return (
-    <CarrierRow
-      carrier={carrier}
-      chips={chips}
-      footer={carrier.expiryDate ? `Expiry date ${formatDate(carrier.expiryDate)}` : undefined}
-      onPress={() => navigation.navigate('Result', { carrierId: carrier.id, carrier })}
-    />
   );
 }

@@ -12,6 +12,7 @@ interface AssessedCarrierRowProps {
   /** From the response that held `carrier`. */
   dates?: RegisterDates;
   query?: string;
+  footer?: string;
 }
 
 /** A carrier with the chips that its Result would show. It opens that Result. */
@@ -19,6 +20,7 @@ export const AssessedCarrierRow = memo(function AssessedCarrierRow({
   carrier,
   dates,
   query,
+  footer,
 }: AssessedCarrierRowProps): ReactElement {
   const navigation = useNavigation();
   const { chips } = useAssessment(carrier, dates);
@@ -28,5 +30,5 @@ export const AssessedCarrierRow = memo(function AssessedCarrierRow({
     navigation.navigate('Result', { carrierId: carrier.id, carrier, query });
   }
 
-  return <CarrierRow carrier={carrier} chips={chips} onPress={openResult} />;
+  return <CarrierRow carrier={carrier} chips={chips} footer={footer} onPress={openResult} />;
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RetryableFailureKind } from '../../api/failure';
 import type { Nation } from '../../api/types';
@@ -43,7 +44,11 @@ export function SearchFailure({ kind, query, nation, search }: SearchFailureProp
           <SectionHeader title="Stored on this phone" />
         </Column>
       }
-      footer={<Column style={{ paddingTop: SPACING.md }}>{regulators}</Column>}
+      footer={<Column style={styles.footer}>{regulators}</Column>}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.md },
+});
