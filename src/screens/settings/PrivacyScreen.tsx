@@ -17,7 +17,8 @@ const TOPICS: { icon: IconName; title: string; subtitle: string }[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'Kept on this phone',
-    subtitle: 'Your history, notes and handover records. The app never sends them to us.',
+    subtitle:
+      'Your history, notes and handover records, which your phone’s own backup can include. The app never sends them to us.',
   },
   {
     icon: 'server-outline',
