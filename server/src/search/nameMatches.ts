@@ -24,7 +24,7 @@ const FIND_NAME_MATCHES_SQL = `
   SELECT phrase.index, listing.is_listed AS "isListed", matches.*
   FROM jsonb_to_recordset($1) AS phrase (
     index integer, "key" text, "keyEnd" text, patterns text[], ranges jsonb,
-    "idPrefix" text, "limit" integer
+    "idPrefix" text, "idEnd" text, "limit" integer
   ),
   LATERAL (
     SELECT low, high FROM jsonb_to_recordset(phrase.ranges) AS word_range (low text, high text)
@@ -43,14 +43,15 @@ const FIND_NAME_MATCHES_SQL = `
       SELECT carrier_id AS "carrierId", name_key AS name, true AS "isPrefixMatch"
       FROM search_names
       WHERE is_listed = listing.is_listed AND name_key BETWEEN phrase."key" AND phrase."keyEnd"
-        AND starts_with(carrier_id, phrase."idPrefix")
+        AND carrier_id BETWEEN phrase."idPrefix" AND phrase."idEnd"
       ORDER BY name_key, carrier_id
       LIMIT phrase."limit"
     ) UNION ALL (
       SELECT carrier_id, padded_name, false
       FROM search_postings
       WHERE is_listed = listing.is_listed AND word BETWEEN rarest.low AND rarest.high
-        AND padded_name LIKE ALL (phrase.patterns) AND starts_with(carrier_id, phrase."idPrefix")
+        AND carrier_id BETWEEN phrase."idPrefix" AND phrase."idEnd"
+        AND padded_name LIKE ALL (phrase.patterns)
       ORDER BY word, word_count, carrier_id
       LIMIT phrase."limit"
     )
@@ -71,6 +72,7 @@ function buildPhraseParameter(words: Phrase, index: number, scope: SearchScope):
     isPrefix: wordIndex === words.length - 1 || /^[a-z]$/.test(word),
   }));
   const key = words.join('');
+  const idPrefix = scope.nation ?? '';
   return {
     index,
     key,
@@ -81,7 +83,8 @@ function buildPhraseParameter(words: Phrase, index: number, scope: SearchScope):
       low: word,
       high: isPrefix ? word + MAX_CHARACTER : word,
     })),
-    idPrefix: scope.nation ?? '',
+    idPrefix,
+    idEnd: idPrefix + MAX_CHARACTER,
     // A carrier can match twice, by its legal name and by its trading name.
     limit: scope.limit * 2,
   };
