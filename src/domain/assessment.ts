@@ -90,7 +90,7 @@ function listChips(registrationChip: Chip, findings: Finding[]): Chip[] {
 }
 
 export function assessCarrier(input: AssessmentInput): Assessment {
-  const { carrier, snapshot, today, isLoading = false } = input;
+  const { carrier, snapshot, isLoading = false } = input;
   const sourceDate = snapshot?.sourceDates[carrier.nation] ?? input.sourceDate ?? null;
   const context: SignalContext = { ...input, sourceDate, isLoading };
 
@@ -120,6 +120,6 @@ export function assessCarrier(input: AssessmentInput): Assessment {
       createSignal('enforcement', enforcement),
       createSignal('company', company),
     ],
-    notices: listNotices(carrier, today),
+    notices: listNotices(carrier),
   };
 }

@@ -2,26 +2,9 @@ import type { Carrier, Nation, RegStatus } from '../api/types';
 import { countDaysBetween, formatDate } from './dates';
 import { formatCount } from './text';
 
-/** Scotland's professional collector class ends on this date, whatever a row's own expiry date. */
-export const PROFESSIONAL_COLLECTOR_END_DATE = '2027-04-01';
-
-export function isProfessionalCollector({ id }: Carrier): boolean {
-  return id.startsWith('SCO-PCT');
-}
-
-/** The register's expiry date, or the end of the registration's class if that is earlier. */
-export function getExpiryDate(carrier: Carrier): string | null {
-  const { expiryDate } = carrier;
-  const outlastsClass =
-    isProfessionalCollector(carrier) &&
-    (expiryDate === null || expiryDate > PROFESSIONAL_COLLECTOR_END_DATE);
-  return outlastsClass ? PROFESSIONAL_COLLECTOR_END_DATE : expiryDate;
-}
-
 /** Ages the server's status to `today`, so that a cached carrier lapses offline. */
 export function getRegStatus(carrier: Carrier, today: string, leadDays: number): RegStatus {
-  const { regStatus } = carrier;
-  const expiryDate = getExpiryDate(carrier);
+  const { regStatus, expiryDate } = carrier;
   if (regStatus !== 'current' && regStatus !== 'expiring') return regStatus;
   if (expiryDate === null) return 'current';
   const remainingDays = countDaysBetween(today, expiryDate);
@@ -47,7 +30,7 @@ export function describePossibleRenewal(
 
 /** "412 days to expiry". Null if the registration has ended or has no expiry date. */
 export function describeDaysToExpiry(carrier: Carrier, today: string): string | null {
-  const expiryDate = getExpiryDate(carrier);
+  const { expiryDate } = carrier;
   if (expiryDate === null || getRegStatus(carrier, today, 0) !== 'current') return null;
   return `${formatCount(countDaysBetween(today, expiryDate), 'day')} to expiry`;
 }

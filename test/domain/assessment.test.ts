@@ -125,11 +125,11 @@ describe('notices', () => {
     expect(notices[1]).toMatch(/does not cover England, Scotland or Wales/);
   });
 
-  it('give the end date of a Scottish professional collector registration', () => {
+  it('say that Scotland is ending professional collector registrations', () => {
     const carrier = buildCarrier({ nation: 'SCO', regNumber: 'PCT-E-083', tier: 'lower' });
 
     expect(assessSnapshot({ carrier }).notices).toEqual([
-      'Professional collector registrations end on 1 Apr 2027.',
+      expect.stringMatching(/ending professional collector registrations/),
     ]);
   });
 });

@@ -94,6 +94,19 @@ test.each([
   expect((await pool.query('SELECT tier FROM carriers')).rows).toEqual([{ tier }]);
 });
 
+test.each([
+  ['PCT-E-083', '', '2027-04-01'],
+  ['PCT-E-083', '2029-03-04', '2027-04-01'],
+  ['PCT-E-083', '2027-02-01', '2027-02-01'],
+  ['WCR/R/9004417', '2029-03-04', '2029-03-04'],
+])('gives Scottish %s with expiry "%s" the date %s', async (regNumber, expiryDate, expected) => {
+  await loadRegister(services, 'SCO', [{ regNumber, expiryDate }]);
+
+  expect((await pool.query('SELECT expiry_date FROM carriers')).rows).toEqual([
+    { expiry_date: expected },
+  ]);
+});
+
 test('loads a registration that is listed twice once', async () => {
   const row = { regNumber: 'CBDU90001', name: 'Moss Ltd' };
 

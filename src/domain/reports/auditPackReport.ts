@@ -1,7 +1,6 @@
 import { formatAddress } from '../carriers';
 import { formatDate, getLondonDate } from '../dates';
 import { ENFORCEMENT_COVERAGE } from '../enforcement';
-import { getExpiryDate } from '../registration';
 import { formatSnapshotAge } from '../snapshotAge';
 import { DISCLAIMER, listSnapshotSources } from '../sources';
 import { formatCount, formatList, formatNumber, joinParts } from '../text';
@@ -48,7 +47,7 @@ function renderCheckDate({ snapshot }: AuditEntry, exportedAt: Date): Html {
 function renderSummaryRow(entry: AuditEntry, index: number, exportedAt: Date): Html {
   const { carrier, snapshot, assessment } = entry;
   const { tone, title } = assessment.headline;
-  const expiryDate = getExpiryDate(carrier);
+  const { expiryDate } = carrier;
   const uncheckedSources = joinParts([
     snapshot?.companyLookupStatus === 'unavailable' && 'Company status unavailable',
     carrier.nation === 'ENG' &&

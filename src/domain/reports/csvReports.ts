@@ -6,7 +6,6 @@ import { ANSWER_LABELS, EMPTY_SEARCH_HEADLINE, listAnswers } from '../handover';
 import { REVIEW_GROUPS, type ReviewRow } from '../importReview';
 import { NATION_DETAILS } from '../nations';
 import type { HandoverRecord } from '../records';
-import { getExpiryDate } from '../registration';
 import { listRegisterSources, listSnapshotSources, type SourceLine } from '../sources';
 import { joinParts } from '../text';
 import {
@@ -69,7 +68,7 @@ function getIdentityCells(carrier: Carrier): CheckCells {
     Postcode: carrier.postcode,
     'Trading as': carrier.tradingName,
     Nation: NATION_DETAILS[carrier.nation].name,
-    'Expiry date': getExpiryDate(carrier),
+    'Expiry date': carrier.expiryDate,
   };
 }
 

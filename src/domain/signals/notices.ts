@@ -1,9 +1,7 @@
 import type { Carrier } from '../../api/types';
-import { formatDate } from '../dates';
 import { NATION_DETAILS } from '../nations';
-import { isProfessionalCollector, PROFESSIONAL_COLLECTOR_END_DATE } from '../registration';
 
-export function listNotices(carrier: Carrier, today: string): string[] {
+export function listNotices(carrier: Carrier): string[] {
   const { nation } = carrier;
   const { name, isPeriodic } = NATION_DETAILS[nation];
   const notices: string[] = [];
@@ -13,10 +11,9 @@ export function listNotices(carrier: Carrier, today: string): string[] {
   if (nation === 'NI') {
     notices.push('A Northern Ireland registration does not cover England, Scotland or Wales.');
   }
-  if (isProfessionalCollector(carrier)) {
-    const verb = today > PROFESSIONAL_COLLECTOR_END_DATE ? 'ended' : 'end';
+  if (carrier.id.startsWith('SCO-PCT')) {
     notices.push(
-      `Professional collector registrations ${verb} on ${formatDate(PROFESSIONAL_COLLECTOR_END_DATE)}.`,
+      'Scotland is ending professional collector registrations, so this one may expire earlier than its certificate says. Ask for their new registration number.',
     );
   }
   return notices;

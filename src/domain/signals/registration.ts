@@ -1,14 +1,7 @@
 import type { Nation } from '../../api/types';
 import { countDaysBetween, formatDate } from '../dates';
 import { NATION_DETAILS } from '../nations';
-import {
-  describePossibleRenewal,
-  getExpiryDate,
-  getRegStatus,
-  isExpiredOn,
-  isProfessionalCollector,
-  PROFESSIONAL_COLLECTOR_END_DATE,
-} from '../registration';
+import { describePossibleRenewal, getRegStatus, isExpiredOn } from '../registration';
 import { joinSentences } from '../text';
 import type { Chip } from '../tone';
 import type { Headline, SignalContext, SignalResult } from './types';
@@ -37,14 +30,6 @@ function getPossibleRenewal({ carrier, sourceDate }: SignalContext): string | nu
   const { nation, expiryDate, lastSeenDate } = carrier;
   if (expiryDate === null || sourceDate === null || lastSeenDate !== null) return null;
   return describePossibleRenewal(nation, expiryDate, sourceDate);
-}
-
-function assessEndedClass(): RegistrationResult {
-  return createEndedResult(`Ended ${formatDate(PROFESSIONAL_COLLECTOR_END_DATE)}`, null, {
-    title: 'This kind of registration has ended',
-    nextStep:
-      'Ask for their new registration number, or confirm with SEPA before you hand over waste.',
-  });
 }
 
 function assessLapsed(context: SignalContext): RegistrationResult {
@@ -128,17 +113,10 @@ function assessMissingExpiry(nation: Nation): RegistrationResult {
 
 export function assessRegistration(context: SignalContext): RegistrationResult {
   const { carrier, today, leadDays } = context;
-  const { nation, tier, lastSeenDate } = carrier;
-  const expiryDate = getExpiryDate(carrier);
+  const { nation, tier, expiryDate, lastSeenDate } = carrier;
   const nextStep = `Don’t hand over waste until ${NATION_DETAILS[nation].regulatorInSentence} confirms they are registered.`;
   const status = getRegStatus(carrier, today, leadDays);
-  if (status === 'lapsed') {
-    const hasClassEnded =
-      isProfessionalCollector(carrier) &&
-      expiryDate === PROFESSIONAL_COLLECTOR_END_DATE &&
-      today > expiryDate;
-    return hasClassEnded ? assessEndedClass() : assessLapsed(context);
-  }
+  if (status === 'lapsed') return assessLapsed(context);
   if (status === 'revoked') {
     return createEndedResult('Revoked', null, { title: 'Registration revoked', nextStep });
   }

@@ -3,7 +3,6 @@ import { sortBy } from 'es-toolkit/array';
 
 import type { Carrier, CheckSnapshot } from '../../api/types';
 import { assessCarrier, type Assessment } from '../../domain/assessment';
-import { getExpiryDate } from '../../domain/registration';
 import type { Check, SavedCarrier } from '../storage/schemas';
 import type { RootState } from '../types';
 
@@ -25,7 +24,7 @@ const getSavedRow = weakMapMemoize(
 );
 
 function getUrgentExpiryDate({ assessment, carrier }: SavedRow): string {
-  return assessment.chips[0]?.tone === 'warning' ? (getExpiryDate(carrier) ?? '') : '';
+  return assessment.chips[0]?.tone === 'warning' ? (carrier.expiryDate ?? '') : '';
 }
 
 /** Worst first. Within a rank, the first to expire among those expiring, then by name. */

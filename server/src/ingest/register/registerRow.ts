@@ -25,6 +25,7 @@ const MAX_NAME_LENGTH = 300;
 const MAX_ADDRESS_LENGTH = 500;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 const NO_EXPIRY_LABEL = /^(n\/?a|none|null|-+|never|indefinite|no expiry( date)?)$/i;
+const PROFESSIONAL_COLLECTOR_END_DATE = '2027-04-01';
 const NORTHERN_IRISH_PREFIXES = { upper: 'ROC UT', lower: 'ROC LT' };
 
 export const REGISTER_ALIASES = {
@@ -98,6 +99,14 @@ function resolveBusinessType(label: string, legalName: string): BusinessType {
   return businessType === 'unknown' && hasCorporateSuffix(legalName) ? 'company' : businessType;
 }
 
+/** Scotland's professional collector class ends on one date, whatever a row's own expiry date. */
+function capExpiryDate(carrierId: string, expiryDate: string | null): string | null {
+  const outlastsClass =
+    carrierId.startsWith('SCO-PCT') &&
+    (expiryDate === null || expiryDate > PROFESSIONAL_COLLECTOR_END_DATE);
+  return outlastsClass ? PROFESSIONAL_COLLECTOR_END_DATE : expiryDate;
+}
+
 export function parseRegisterRow(
   nation: Nation,
   row: RegisterRow,
@@ -109,12 +118,13 @@ export function parseRegisterRow(
   const { legalName, tradingName: embeddedTradingName } = splitBusinessName(row.name);
   const tradingName = row.tradingName || embeddedTradingName;
   const businessType = resolveBusinessType(row.businessType, legalName);
+  const id = buildCarrierId(nation, regNumber);
   const hasNoExpiry = NO_EXPIRY_LABEL.test(row.expiryDate);
   // A person is not a company, so that company's status must not be shown as theirs.
   const hasCompanyNumber =
     row.companyNumber !== '' && (businessType !== 'sole_trader' || hasCorporateSuffix(legalName));
   return {
-    id: buildCarrierId(nation, regNumber),
+    id,
     reg_number: regNumber,
     number_digits: extractNumberDigits(regNumber),
     name: legalName,
@@ -126,7 +136,7 @@ export function parseRegisterRow(
     business_type: businessType,
     tier,
     activities: parseActivities(row.activities),
-    expiry_date: hasNoExpiry ? null : parseDate('expiryDate', row.expiryDate),
+    expiry_date: capExpiryDate(id, hasNoExpiry ? null : parseDate('expiryDate', row.expiryDate)),
     company_number: hasCompanyNumber ? parseCompanyNumber(row.companyNumber) : null,
     source_status: parseStatus(row.status),
   };
