@@ -21,6 +21,8 @@ import { isOrganisationName } from './organisationNames.ts';
 const ACTION_ID_LENGTH = 24;
 /** The name's key feeds B-tree indexes, whose entries have a size limit. */
 const MAX_OFFENDER_LENGTH = 300;
+/** Follows a company's name, but is not part of it. */
+const STATUS_NOTE = /\((in (liquidation|administration|receivership)|dissolved)\)/i;
 
 const ALIASES = {
   actionNumber: ['Action Number'],
@@ -62,7 +64,7 @@ function buildActionId(offender: string, date: string, address: string): string 
 
 /** Returns the key of the legal name, or null if the offender may be a person. */
 function buildOffenderKey(offender: string): string | null {
-  const { legalName } = splitBusinessName(offender);
+  const { legalName } = splitBusinessName(offender.replace(STATUS_NOTE, ''));
   return isOrganisationName(legalName) ? buildLegalNameKey(legalName) : null;
 }
 

@@ -64,6 +64,7 @@ describe('matching by name', () => {
 
   it.each([
     ['a company with a trading name', CARRIER.name, `${ACTION.offender} t/a Quick Skips`],
+    ['a company with a status note', CARRIER.name, `${ACTION.offender} (in liquidation)`],
     ['a council', 'Tarnside Borough Council', 'TARNSIDE BOROUGH COUNCIL'],
   ])('links %s', async (_description, name, offender) => {
     await loadRegister(services, 'ENG', [{ ...CARRIER, name }]);
