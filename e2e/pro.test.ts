@@ -55,3 +55,12 @@ test('acceptance check 8: a lifetime purchase restored on a second install is ac
     await expect.poll(readStoredDevice).toMatchObject({ isPro: true });
   }
 });
+
+test('a purchase that the server refuses ends Pro, although the store still reports it', async () => {
+  const { page } = await openApp();
+  await purchasePlan(page, 'Monthly');
+
+  await page.evaluate('kerbcheckDev.billing.expireOnServer()');
+
+  await expect.poll(() => page.getByText('Pro has ended').isVisible()).toBe(true);
+});

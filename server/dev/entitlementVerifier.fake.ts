@@ -5,14 +5,14 @@ import type { EntitlementVerifier, Verification } from '../src/devices/entitleme
 const SUBSCRIPTION_DAY_COUNT = 32;
 
 function verifyDevToken(purchaseToken: string, now: Date): Verification {
-  if (!purchaseToken.startsWith('dev-') || purchaseToken === 'dev-expired') {
+  if (!purchaseToken.startsWith('dev-') || purchaseToken.startsWith('dev-expired')) {
     return { outcome: 'invalid' };
   }
   const isLifetime = purchaseToken.startsWith('dev-lifetime');
   return { outcome: 'valid', expiresAt: isLifetime ? null : addDays(now, SUBSCRIPTION_DAY_COUNT) };
 }
 
-/** Accepts tokens that start with `dev-`, except `dev-expired`. Subscriptions always renew. */
+/** Accepts tokens that start with `dev-`, but not with `dev-expired`. Subscriptions always renew. */
 export function createFakeEntitlementVerifier(clock: Clock): EntitlementVerifier {
   return {
     verifyPurchase: (purchaseToken) => Promise.resolve(verifyDevToken(purchaseToken, clock.now())),

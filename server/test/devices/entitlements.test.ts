@@ -22,7 +22,7 @@ describe('a claim of Pro', () => {
     expect(await getProRouteStatus()).toBe(403);
   });
 
-  it.each([undefined, 'forged', 'dev-expired'])(
+  it.each([undefined, 'forged', 'dev-expired-1'])(
     'unlocks nothing with isPro true and the purchaseToken %s',
     async (purchaseToken) => {
       const response = await putDevice({ isPro: true, purchaseToken });
