@@ -39,6 +39,16 @@ describe('the registration signal', () => {
     },
   );
 
+  it('gives no date for a lapse that the register reports before the expiry date', () => {
+    const { registration } = assess({
+      nation: 'WAL',
+      regStatus: 'lapsed',
+      expiryDate: '2029-03-04',
+    });
+
+    expect(registration).toMatchObject({ title: 'Lapsed', detail: null });
+  });
+
   it('says when a removed row was last seen', () => {
     expect(assess({ regStatus: 'removed', lastSeenDate: '2027-01-03' }).registration).toMatchObject(
       {

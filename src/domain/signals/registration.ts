@@ -34,14 +34,16 @@ function getPossibleRenewal({ carrier, sourceDate }: SignalContext): string | nu
 
 function assessLapsed(context: SignalContext): RegistrationResult {
   const { nation, expiryDate } = context.carrier;
+  // A source's status column can report a lapse before the expiry date.
+  const hasLapseDate = expiryDate !== null && expiryDate <= context.today;
   // A Northern Irish registration can stay in force while its renewal is pending.
   const isNorthernIrish = nation === 'NI';
   const detail = joinSentences([
     isNorthernIrish && 'A renewal may be pending.',
-    getPossibleRenewal(context),
+    hasLapseDate && getPossibleRenewal(context),
   ]);
   return createEndedResult(
-    expiryDate === null ? 'Lapsed' : `Lapsed ${formatDate(expiryDate)}`,
+    hasLapseDate ? `Lapsed ${formatDate(expiryDate)}` : 'Lapsed',
     detail || null,
     {
       title: isNorthernIrish ? 'The register shows it expired' : 'Registration lapsed',
