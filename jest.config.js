@@ -14,16 +14,21 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
 ];
 
-/** No code that these directories test depends on the platform, so one preset runs them. */
-const PLATFORM_INDEPENDENT_TESTS = '<rootDir>/test/(api|domain|redux|theme)/';
+/**
+ * The iOS preset runs every test. The Android preset repeats those of code that can differ there:
+ * device adapters, shared components, and Search and Result, which exercise the navigator.
+ */
+const TEST_DIRECTORIES = {
+  ios: ['test'],
+  android: ['test/services', 'test/components', 'test/screens/search', 'test/screens/result'],
+};
 
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/test'],
+    roots: TEST_DIRECTORIES[platform].map((directory) => `<rootDir>/${directory}`),
     testMatch: ['**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: platform === 'ios' ? [] : [PLATFORM_INDEPENDENT_TESTS],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
     transformIgnorePatterns: [
@@ -39,7 +44,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: Object.keys(TEST_DIRECTORIES).map(createProject),
   // The first test of a file also pays for transforming React Native's lazily required modules.
   testTimeout: 180_000,
   // The default leaves one core idle, which is half of a small machine.
