@@ -41,6 +41,8 @@ CREATE TABLE alerts (
   facts jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   pushed_at timestamptz,
+  -- The app fetched it before any push, and so raises its own notification.
+  is_fetched_unpushed boolean NOT NULL DEFAULT false,
   is_read boolean NOT NULL DEFAULT false
 );
 CREATE INDEX alerts_install_index ON alerts (install_id, created_at);

@@ -33,7 +33,7 @@ const FIND_PENDING_PUSHES_SQL = `
       AS alerts
     FROM alerts
     WHERE alerts.install_id = devices.install_id
-      AND created_at >= $2 AND pushed_at IS NULL AND NOT is_read
+      AND created_at >= $2 AND pushed_at IS NULL AND NOT is_fetched_unpushed
   ) AS pending
   WHERE ($1::uuid IS NULL OR install_id > $1)
     AND is_pro AND push_token IS NOT NULL AND pending.alerts IS NOT NULL
@@ -73,7 +73,7 @@ async function sendPushes(
   return sentPushes.length;
 }
 
-/** Sends each Pro device one push for its unread, unpushed alerts. The next call retries a failure. */
+/** Sends each Pro device one push for the alerts it has not yet received. The next call retries a failure. */
 export async function deliverPushes({
   pool,
   clock,

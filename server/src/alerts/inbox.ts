@@ -8,10 +8,21 @@ const RETENTION_DAYS = 365;
 
 type AlertRow = Omit<Alert, 'createdAt' | 'pushedAt'> & { createdAt: Date; pushedAt: Date | null };
 
-export async function findAlerts(database: Queryable, installId: string): Promise<Alert[]> {
+/**
+ * The app notifies the user of each unpushed alert that it fetches, so those are never pushed later.
+ * SKIP LOCKED avoids a deadlock with a delivery that is marking the same rows as pushed.
+ */
+export async function fetchAlerts(database: Queryable, installId: string): Promise<Alert[]> {
   const { rows } = await database.query<AlertRow>({
-    name: 'find_alerts',
-    text: `SELECT id, kind, carrier_id AS "carrierId", carrier_name AS "carrierName",
+    name: 'fetch_alerts',
+    text: `WITH marked AS (
+             UPDATE alerts SET is_fetched_unpushed = true
+             WHERE id IN (
+               SELECT id FROM alerts
+               WHERE install_id = $1 AND pushed_at IS NULL AND NOT is_fetched_unpushed
+               FOR UPDATE SKIP LOCKED)
+           )
+           SELECT id, kind, carrier_id AS "carrierId", carrier_name AS "carrierName",
              reg_number AS "regNumber", nation, facts, created_at AS "createdAt",
              pushed_at AS "pushedAt", is_read AS read
            FROM alerts
