@@ -16,11 +16,11 @@ const TRANSFORMED_PACKAGES = [
 
 /**
  * The iOS preset runs every test. The Android preset repeats those of code that can differ there:
- * device adapters, shared components, and Search and Result, which exercise the navigator.
+ * device adapters, shared components and screens.
  */
 const TEST_DIRECTORIES = {
   ios: ['test'],
-  android: ['test/services', 'test/components', 'test/screens/search', 'test/screens/result'],
+  android: ['test/services', 'test/components', 'test/screens'],
 };
 
 function createProject(platform) {

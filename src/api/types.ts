@@ -16,6 +16,7 @@ export type DailyCounts = Schemas['DailyCounts'];
 export type Device = Schemas['Device'];
 export type DeviceUpdate = Schemas['DeviceUpdate'];
 export type EnforcementAction = Schemas['EnforcementAction'];
+export type EnforcementSummary = Schemas['EnforcementSummary'];
 export type EnforcementType = Schemas['EnforcementType'];
 export type EventBatch = Schemas['EventBatch'];
 export type EventName = Schemas['EventName'];

@@ -1,4 +1,10 @@
-import type { CheckSnapshot, EnforcementAction, EnforcementType, MatchBasis } from '../api/types';
+import type {
+  CheckSnapshot,
+  EnforcementAction,
+  EnforcementSummary,
+  EnforcementType,
+  MatchBasis,
+} from '../api/types';
 import { subtractCalendarMonths } from './dates';
 import { capitalise, formatCount, formatList, formatNumber, joinParts } from './text';
 import type { Tone } from './tone';
@@ -45,10 +51,15 @@ export function isLinkedAction({ matchBasis }: EnforcementAction): boolean {
   return matchBasis === 'company_number' || matchBasis === 'name_and_postcode';
 }
 
+export function isRecentAction({ date }: EnforcementSummary, today: string): boolean {
+  return date >= subtractCalendarMonths(today, RECENT_MONTH_COUNT);
+}
+
 /** Only a linked action of the last 12 months counts against a carrier. */
 export function getActionTone(action: EnforcementAction, today: string): Tone {
-  const isRecent = action.date >= subtractCalendarMonths(today, RECENT_MONTH_COUNT);
-  return isLinkedAction(action) && isRecent ? getEnforcementTypeTone(action.type) : 'neutral';
+  return isLinkedAction(action) && isRecentAction(action, today)
+    ? getEnforcementTypeTone(action.type)
+    : 'neutral';
 }
 
 /** Use for every export: a possible match appears on screen only. */
@@ -56,7 +67,9 @@ export function removePossibleMatches(snapshot: CheckSnapshot): CheckSnapshot {
   return { ...snapshot, enforcement: snapshot.enforcement.filter(isLinkedAction) };
 }
 
-export function sortBySeriousness(actions: readonly EnforcementAction[]): EnforcementAction[] {
+export function sortBySeriousness<Action extends EnforcementSummary>(
+  actions: readonly Action[],
+): Action[] {
   return ENFORCEMENT_TYPES.flatMap((type) => actions.filter((action) => action.type === type));
 }
 

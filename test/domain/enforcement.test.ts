@@ -1,9 +1,34 @@
 import type { EnforcementAction } from '../../src/api/types';
+import { assessCarrier } from '../../src/domain/assessment';
 import { formatFine, removePossibleMatches, summariseActions } from '../../src/domain/enforcement';
 import { assessSnapshot } from '../support/assess';
-import { buildCarrier, buildEnforcementAction, buildSnapshot } from '../support/builders';
+import { buildCarrier, buildEnforcementAction, buildSnapshot, TODAY } from '../support/builders';
 
 const namesakeCase = buildEnforcementAction({ matchBasis: 'name_only', carrierId: null });
+
+describe('an action that only the register row reports', () => {
+  const carrier = buildCarrier({ latestEnforcement: [{ type: 'court_case', date: '2026-06-12' }] });
+
+  it('replaces the green chip of a list row', () => {
+    const { chips } = assessCarrier({ carrier, snapshot: null, today: TODAY, leadDays: 30 });
+
+    expect(chips).toEqual([{ tone: 'danger', label: 'Court case' }]);
+  });
+
+  it('overrides an older snapshot that found none', () => {
+    const snapshot = buildSnapshot();
+
+    const { headline } = assessCarrier({ carrier, snapshot, today: TODAY, leadDays: 30 });
+
+    expect(headline.title).toBe('Court case in the last 12 months');
+  });
+
+  it('adds no chip after 12 months', () => {
+    const { chips } = assessCarrier({ carrier, snapshot: null, today: '2027-06-13', leadDays: 30 });
+
+    expect(chips).toEqual([{ tone: 'success', label: 'Current' }]);
+  });
+});
 
 describe('the enforcement signal', () => {
   it('summarises a linked court case', () => {

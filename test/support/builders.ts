@@ -35,6 +35,7 @@ export function buildCarrier(overrides: Partial<Carrier> = {}): Carrier {
     lastSeenDate: null,
     companyNumber: '09900412',
     companyStatus: null,
+    latestEnforcement: [],
     ...overrides,
   };
 }

@@ -32,7 +32,15 @@ const FIND_CARRIERS_SQL = `
     company_accounts_overdue AS "accountsOverdue",
     company_confirmation_statement_overdue AS "confirmationStatementOverdue",
     company_strike_off_proposed AS "strikeOffProposed",
-    company_incorporation_date AS "incorporationDate", company_fetched_at AS "fetchedAt"
+    company_incorporation_date AS "incorporationDate", company_fetched_at AS "fetchedAt",
+    (
+      SELECT coalesce(json_agg(latest ORDER BY type), '[]')
+      FROM (
+        SELECT type, max(action_date) AS date FROM linked_enforcement
+        WHERE carrier_id = carrier_details.id
+        GROUP BY type
+      ) AS latest
+    ) AS "latestEnforcement"
   FROM unnest((SELECT $1::text[])) WITH ORDINALITY AS requested (id, position)
   JOIN carrier_details USING (id)
   ORDER BY position`;
@@ -72,6 +80,7 @@ function mapCarrier(row: CarrierRow): Carrier {
     lastSeenDate: row.lastSeenDate,
     companyNumber: row.companyNumber,
     companyStatus: mapCompanyStatus(row),
+    latestEnforcement: row.latestEnforcement,
   };
 }
 

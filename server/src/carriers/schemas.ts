@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { companyLookupStatusSchema, companyStatusSchema } from '../companies/schemas.ts';
-import { enforcementActionSchema, enforcementLookupStatusSchema } from '../enforcement/schemas.ts';
+import {
+  enforcementActionSchema,
+  enforcementLookupStatusSchema,
+  enforcementSummarySchema,
+} from '../enforcement/schemas.ts';
 import type { Operation } from '../http/operation.ts';
 import { allowNull, calendarDateSchema, instantSchema } from '../http/schemas.ts';
 import { nationSchema, registerDatesSchema, sourceDateSchema } from '../ingest/schemas.ts';
@@ -50,6 +54,9 @@ export const carrierSchema = z
       .describe('The date of the last file that listed it. Null while it is listed.'),
     companyNumber: z.string().nullable().describe('From the register, or from a stored match.'),
     companyStatus: allowNull(companyStatusSchema).describe('The stored status, of any age.'),
+    latestEnforcement: z
+      .array(enforcementSummarySchema)
+      .describe('The latest linked action of each type. Empty does not mean that none exists.'),
   })
   .meta({ id: 'Carrier' });
 export type Carrier = z.infer<typeof carrierSchema>;

@@ -12,6 +12,10 @@ const matchBasisSchema = z.enum(['company_number', 'name_and_postcode', 'name_on
 });
 export type MatchBasis = z.infer<typeof matchBasisSchema>;
 
+export const enforcementSummarySchema = z
+  .object({ type: enforcementTypeSchema, date: calendarDateSchema })
+  .meta({ id: 'EnforcementSummary' });
+
 export const enforcementActionSchema = z
   .object({
     id: z.string(),

@@ -33,6 +33,27 @@ async function findLinkedCarrierIds() {
   return rows.map((row) => row.carrier_id);
 }
 
+describe('a search row', () => {
+  async function findRowActions() {
+    const { body } = await api.get('/search').query({ q: CARRIER.regNumber });
+    return body.results[0].latestEnforcement;
+  }
+
+  it('carries the latest linked action of a type', async () => {
+    await loadRegister(services, 'ENG', [CARRIER]);
+    await loadEnforcement(services, [{ ...ACTION, date: '2020-01-06' }, ACTION]);
+
+    expect(await findRowActions()).toEqual([{ type: 'court_case', date: ACTION.date }]);
+  });
+
+  it('never carries a namesake’s action', async () => {
+    await loadRegister(services, 'ENG', [CARRIER]);
+    await loadEnforcement(services, [{ ...ACTION, address: OTHER_ADDRESS }]);
+
+    expect(await findRowActions()).toEqual([]);
+  });
+});
+
 describe('matching by name', () => {
   it('links an action with the same legal name and postcode', async () => {
     await loadRegister(services, 'ENG', [CARRIER]);

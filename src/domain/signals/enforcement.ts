@@ -1,10 +1,16 @@
-import type { Carrier, CheckSnapshot, EnforcementAction } from '../../api/types';
+import type {
+  Carrier,
+  CheckSnapshot,
+  EnforcementAction,
+  EnforcementSummary,
+} from '../../api/types';
 import { countDaysBetween, formatDate } from '../dates';
 import {
   getActionTone,
   getEnforcementTypeLabel,
   getEnforcementTypeTone,
   isLinkedAction,
+  isRecentAction,
   MATCH_BASIS_LABELS,
   POSSIBLE_MATCH_EXPLANATION,
   sortBySeriousness,
@@ -35,7 +41,7 @@ const UNSEARCHED_NAME: SignalResult = {
   coverageGap: 'Enforcement records were not searched for this name.',
 };
 
-function createFinding({ type, date }: EnforcementAction): Finding {
+function createFinding({ type, date }: EnforcementSummary): Finding {
   const label = type === 'notice' ? 'Enforcement notice' : getEnforcementTypeLabel(type);
   return {
     condition: type === 'court_case' ? 'recent_court_case' : 'recent_enforcement',
@@ -63,6 +69,28 @@ function assessLinkedActions(actions: EnforcementAction[], today: string): Signa
       !worstRecentAction && 'Over 12 months ago',
     ]),
     findings: worstRecentAction ? [createFinding(worstRecentAction)] : [],
+  };
+}
+
+/** Null unless the register row reports a recent action that `actions`, from a snapshot, lack. */
+function assessRowAction(
+  { latestEnforcement }: Carrier,
+  actions: EnforcementAction[],
+  today: string,
+): SignalResult | null {
+  const [rowAction] = sortBySeriousness(
+    latestEnforcement.filter((action) => isRecentAction(action, today)),
+  );
+  if (rowAction === undefined) return null;
+  const isInSnapshot = actions
+    .filter(isLinkedAction)
+    .some(({ type, date }) => type === rowAction.type && date === rowAction.date);
+  if (isInSnapshot) return null;
+  return {
+    tone: getEnforcementTypeTone(rowAction.type),
+    title: getEnforcementTypeLabel(rowAction.type),
+    detail: formatDate(rowAction.date),
+    findings: [createFinding(rowAction)],
   };
 }
 
@@ -104,9 +132,10 @@ function addSourceAge(result: SignalResult, snapshot: CheckSnapshot, today: stri
 export function assessEnforcement(context: SignalContext): SignalResult {
   const { carrier, snapshot, today, isLoading } = context;
   const actions = snapshot?.enforcement ?? [];
-  const linkedResult = assessLinkedActions(actions, today);
+  const linkedResult =
+    assessRowAction(carrier, actions, today) ?? assessLinkedActions(actions, today);
   if (carrier.nation === 'ENG') {
-    if (snapshot === null) return createNotCheckedResult(isLoading);
+    if (snapshot === null) return linkedResult ?? createNotCheckedResult(isLoading);
     return addSourceAge(linkedResult ?? assessUnlinked(carrier, snapshot), snapshot, today);
   }
   const possibleMatch = actions.length > 0 ? `In England: ${POSSIBLE_MATCH_EXPLANATION}` : null;

@@ -62,6 +62,7 @@ export const carrierSchema = z.object({
   lastSeenDate: dateSchema.nullable(),
   companyNumber: z.string().nullable(),
   companyStatus: companyStatusSchema.nullable(),
+  latestEnforcement: z.array(z.object({ type: enforcementTypeSchema, date: dateSchema })),
 }) satisfies z.ZodType<Carrier>;
 
 const enforcementActionSchema = z.object({
