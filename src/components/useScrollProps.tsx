@@ -15,7 +15,7 @@ type ScrollProps = Pick<
   'contentContainerStyle' | 'keyboardDismissMode' | 'keyboardShouldPersistTaps' | 'refreshControl'
 >;
 
-/** The margins, keyboard handling and refresh control of a screen's ScrollView or FlashList. */
+/** The margins, keyboard handling and refresh control of a screen's ScrollView. */
 export function useScrollProps({
   onRefresh,
   isRefreshing = false,
@@ -41,4 +41,11 @@ export function useScrollProps({
       />
     ),
   };
+}
+
+type ListProps = ScrollProps & { maintainVisibleContentPosition: { disabled: true } };
+
+/** By default FlashList keeps a row in place, which pushes a new first row above the viewport. */
+export function useListProps(options?: RefreshOptions): ListProps {
+  return { ...useScrollProps(options), maintainVisibleContentPosition: { disabled: true } };
 }

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
 import { SlowNotice } from '../../components/SlowNotice';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
-import { useScrollProps } from '../../components/useScrollProps';
+import { useListProps } from '../../components/useScrollProps';
 import { useAlertInbox } from '../../redux/alerts/hooks';
 import { useIsPro } from '../../redux/pro/hooks';
 import { SPACING } from '../../theme/metrics';
@@ -24,7 +24,7 @@ import { UnreadSummary } from './UnreadSummary';
 export function AlertsScreen(): ReactElement {
   const isPro = useIsPro();
   const { alerts, isRefreshing, failure, refresh } = useAlertInbox();
-  const scrollProps = useScrollProps(usePullToRefresh(refresh, isRefreshing));
+  const listProps = useListProps(usePullToRefresh(refresh, isRefreshing));
   const retryProps = failure && {
     kind: getRetryableKind(failure),
     isRetrying: isRefreshing,
@@ -40,7 +40,7 @@ export function AlertsScreen(): ReactElement {
   return (
     <Screen>
       <FlashList
-        {...scrollProps}
+        {...listProps}
         data={alerts}
         keyExtractor={(alert) => alert.id}
         renderItem={({ item, index }) => (
@@ -48,8 +48,6 @@ export function AlertsScreen(): ReactElement {
             <AlertRow alert={item} />
           </GroupedItem>
         )}
-        // The default would keep a row in place and push a new alert above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>
             {isPro ? <NotificationPrompt /> : <ProEndedBanner />}

@@ -13,7 +13,7 @@ import { NextPageStatus } from '../../components/NextPageStatus';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/Skeleton';
 import { SlowNotice } from '../../components/SlowNotice';
-import { useScrollProps } from '../../components/useScrollProps';
+import { useListProps } from '../../components/useScrollProps';
 import { formatDate } from '../../domain/dates';
 import { formatCount, joinParts } from '../../domain/text';
 import { SPACING } from '../../theme/metrics';
@@ -31,7 +31,7 @@ function describeFiling({ date, description, category }: Filing): string {
 }
 
 export function FilingList({ companyNumber, header }: FilingListProps): ReactElement {
-  const scrollProps = useScrollProps();
+  const listProps = useListProps();
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     api.useListFilingsInfiniteQuery(companyNumber);
   const filings = useMemo(() => data?.pages.flatMap((page) => page.filings) ?? [], [data]);
@@ -74,10 +74,8 @@ export function FilingList({ companyNumber, header }: FilingListProps): ReactEle
 
   return (
     <FlashList
-      {...scrollProps}
+      {...listProps}
       data={filings}
-      // Pages are only appended, so no row needs holding in place.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
         <GroupedItem isFirst={index === 0} isLast={index === filings.length - 1}>
           <ListRow title={item.description} subtitle={describeFiling(item)} />

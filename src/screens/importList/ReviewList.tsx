@@ -12,7 +12,7 @@ import { Footnote } from '../../components/Footnote';
 import { GroupedItem } from '../../components/GroupedList';
 import { PageHeading } from '../../components/PageHeading';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useScrollProps } from '../../components/useScrollProps';
+import { useListProps } from '../../components/useScrollProps';
 import {
   describeUnsearchedNations,
   REVIEW_GROUPS,
@@ -78,7 +78,7 @@ export function ReviewList({
   onToggle,
   onChangeList,
 }: ReviewListProps): ReactElement {
-  const scrollProps = useScrollProps();
+  const listProps = useListProps();
   const [visibleGroup, setVisibleGroup] = useState<ReviewGroup | null>(null);
   const sections = useMemo(() => listSections(rows), [rows]);
   const items = useMemo(
@@ -115,12 +115,11 @@ export function ReviewList({
 
   return (
     <FlashList
-      {...scrollProps}
+      {...listProps}
       data={items}
       keyExtractor={(item) => (item.kind === 'header' ? item.group : String(item.row.rowNumber))}
       getItemType={(item) => (item.kind === 'header' ? item.kind : item.row.group)}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap="sm">
           <View style={styles.summary}>

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonList } from '../../components/Skeleton';
-import { useScrollProps } from '../../components/useScrollProps';
+import { useListProps } from '../../components/useScrollProps';
 import { filterRecords } from '../../domain/handover';
 import { formatCount } from '../../domain/text';
 import type { RootScreenProps } from '../../navigation/types';
@@ -22,7 +22,7 @@ import { RecordRow } from './RecordRow';
 
 export function RecordsScreen({ route, navigation }: RootScreenProps<'Records'>): ReactElement {
   const recordList = useRecords({ carrierId: route.params?.carrierId });
-  const scrollProps = useScrollProps();
+  const listProps = useListProps();
   const [filter, setFilter] = useState('');
   const { status, records, unreadableCount } = recordList;
   const visibleRecords = filterRecords(records, filter);
@@ -60,7 +60,7 @@ export function RecordsScreen({ route, navigation }: RootScreenProps<'Records'>)
         />
       </Column>
       <FlashList
-        {...scrollProps}
+        {...listProps}
         data={visibleRecords}
         keyExtractor={(record) => record.id}
         renderItem={({ item, index }) => (
@@ -68,7 +68,6 @@ export function RecordsScreen({ route, navigation }: RootScreenProps<'Records'>)
             <RecordRow hasSubject record={item} />
           </GroupedItem>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column style={styles.listHeader}>
             <RecordProblems recordList={recordList} />

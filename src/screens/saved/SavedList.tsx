@@ -10,7 +10,7 @@ import { Footnote } from '../../components/Footnote';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
-import { useScrollProps } from '../../components/useScrollProps';
+import { useListProps } from '../../components/useScrollProps';
 import { filterSavedEntries, getSavedGroup, type SavedGroup } from '../../domain/savedList';
 import { useAppDispatch } from '../../redux/hooks';
 import { useSavedRefresh } from '../../redux/saved/hooks';
@@ -45,7 +45,7 @@ export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
   const dispatch = useAppDispatch();
   const { openPaywall } = useProGate();
   const { isRefreshing } = useSavedRefresh();
-  const scrollProps = useScrollProps(usePullToRefresh(recheckAll, isRefreshing));
+  const listProps = useListProps(usePullToRefresh(recheckAll, isRefreshing));
   const [group, setGroup] = useState<SavedGroup | null>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -70,14 +70,12 @@ export function SavedList({ rows }: { rows: SavedRow[] }): ReactElement {
 
   return (
     <FlashList
-      {...scrollProps}
+      {...listProps}
       ref={list}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      // The default would keep a row in place and push a new problem above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column>
           <SavedTitle rows={rows} />

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GroupedItem } from '../../components/GroupedList';
-import { useScrollProps } from '../../components/useScrollProps';
+import { useListProps } from '../../components/useScrollProps';
 import type { CachedRow } from '../../redux/history/selectors';
 import { SPACING } from '../../theme/metrics';
 import { AssessedCarrierRow } from './AssessedCarrierRow';
@@ -23,7 +23,7 @@ export function CarrierList({
   footer,
   onEndReached,
 }: CarrierListProps): ReactElement {
-  const scrollProps = useScrollProps();
+  const listProps = useListProps();
   const listRef = useRef<FlashListRef<CachedRow>>(null);
   const firstCarrierId = rows[0]?.carrier.id;
 
@@ -33,7 +33,7 @@ export function CarrierList({
 
   return (
     <FlashList
-      {...scrollProps}
+      {...listProps}
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.carrier.id}
@@ -42,8 +42,6 @@ export function CarrierList({
           <AssessedCarrierRow carrier={item.carrier} dates={item.dates} query={query} />
         </GroupedItem>
       )}
-      // The default would keep a row in place and push a better match above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
