@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** A new connection plans every prepared statement again, which takes longer than a search. */
+const IDLE_TIMEOUT_MS = 180_000;
 
 // By default pg converts DATE to local midnight, which is the previous day in UTC in summer.
 pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
@@ -12,6 +14,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // JIT compilation takes longer than any of our queries saves by it.
     options: '-c jit=off',
   });

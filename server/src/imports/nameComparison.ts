@@ -1,5 +1,5 @@
 import type { Carrier } from '../carriers/schemas.ts';
-import { listSingleEdits } from '../search/edits.ts';
+import { checkIsSingleEdit } from '../search/edits.ts';
 import { splitSearchWords } from '../search/searchWords.ts';
 import { splitBusinessName } from '../text/names.ts';
 
@@ -16,7 +16,7 @@ function containsAll(words: string[], requiredWords: string[]): boolean {
 }
 
 function checkIsSimilarWord(left: string, right: string): boolean {
-  return left.startsWith(right) || right.startsWith(left) || listSingleEdits(left).includes(right);
+  return left.startsWith(right) || right.startsWith(left) || checkIsSingleEdit(left, right);
 }
 
 function compareWords(typedWords: string[], holderWords: string[]): NameRelation {

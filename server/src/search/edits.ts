@@ -27,3 +27,11 @@ export function listSingleEdits(word: string): string[] {
   );
   return [...new Set(edits)].filter((edit) => edit !== word);
 }
+
+export function checkIsSingleEdit(word: string, otherWord: string): boolean {
+  // One edit changes the length by one at most and leaves one end, which rules out most pairs.
+  const isPlausible =
+    Math.abs(word.length - otherWord.length) <= 1 &&
+    (word[0] === otherWord[0] || word.at(-1) === otherWord.at(-1));
+  return isPlausible && listSingleEdits(word).includes(otherWord);
+}
