@@ -4,7 +4,7 @@ import { NAMED_FIRMS } from '../server/dev/fixtures/namedCases.ts';
 import { addCalendarDays, getToday, systemClock } from '../server/src/clock.ts';
 import { formatDate } from '../src/domain/dates.ts';
 import { COLOR_SCHEMES } from '../src/theme/colors.ts';
-import { getButton, goBack, openResult } from './support/accountSteps.ts';
+import { getButton, goBack, openResult } from './support/userActions.ts';
 import { convertToRgb } from './support/colors.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
 

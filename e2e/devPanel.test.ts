@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { NAMED_FIRMS } from '../server/dev/fixtures/namedCases.ts';
-import { getButton, observeStoredDevice, openTab, saveCarrier } from './support/accountSteps.ts';
+import { getButton, observeStoredDevice, openTab, saveCarrier } from './support/userActions.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
 
 const { openApp, runRecheck } = await createTestBrowser();

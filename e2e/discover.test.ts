@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { NAMED_FIRMS } from '../server/dev/fixtures/namedCases.ts';
 import { COLOR_SCHEMES } from '../src/theme/colors.ts';
-import { getButton, openTab, purchasePlan } from './support/accountSteps.ts';
+import { getButton, openTab, purchasePlan } from './support/userActions.ts';
 import { convertToRgb } from './support/colors.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
 

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { NAMED_FIRMS } from '../server/dev/fixtures/namedCases.ts';
 import { getToday, systemClock } from '../server/src/clock.ts';
-import { getButton, openResult, openTab, purchasePlan } from './support/accountSteps.ts';
+import { getButton, openResult, openTab, purchasePlan } from './support/userActions.ts';
 import { buildIrregularList, importFile, listContractors } from './support/contractorList.ts';
 import { printPdf, readPdfPages, shareFile } from './support/sharedFiles.ts';
 import { createTestBrowser } from './support/testBrowser.ts';

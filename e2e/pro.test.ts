@@ -8,7 +8,7 @@ import {
   openTab,
   purchasePlan,
   saveCarrier,
-} from './support/accountSteps.ts';
+} from './support/userActions.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
 
 const { openApp } = await createTestBrowser();

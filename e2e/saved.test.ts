@@ -7,7 +7,7 @@ import {
   openTab,
   purchasePlan,
   saveCarrier,
-} from './support/accountSteps.ts';
+} from './support/userActions.ts';
 import { createTestBrowser } from './support/testBrowser.ts';
 
 const { openApp, runRecheck, listPushes } = await createTestBrowser();

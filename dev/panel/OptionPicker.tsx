@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../src/components/AppText';
 import { Column } from '../../src/components/Column';
 import { FilterChips } from '../../src/components/FilterChips';
-import { capitalise } from '../../src/domain/text';
+import { capitaliseText } from '../../src/domain/text';
 
 interface OptionPickerProps<Value> {
   label: string;
@@ -16,7 +16,7 @@ export function OptionPicker<Value extends string>({
   values,
   ...selectionProps
 }: OptionPickerProps<Value>): ReactElement {
-  const options = values.map((value) => ({ value, label: capitalise(value) }));
+  const options = values.map((value) => ({ value, label: capitaliseText(value) }));
 
   return (
     <Column gap="xxs">

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { Page } from 'playwright-core';
 import { NAMED_FIRMS } from '../../server/dev/fixtures/namedCases.ts';
 import type { FixtureFirm } from '../../server/dev/fixtures/types.ts';
-import { getButton, openTab, waitForText } from '../support/accountSteps.ts';
+import { getButton, openTab, waitForText } from '../support/userActions.ts';
 import { importFile } from '../support/contractorList.ts';
 
 /** Enough to need a filter, in every tone and nation. */

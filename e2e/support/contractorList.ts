@@ -4,7 +4,7 @@ import { generateFixtures } from '../../server/dev/fixtures/generateFixtures.ts'
 import { NAMED_FIRMS } from '../../server/dev/fixtures/namedCases.ts';
 import type { FixtureFirm } from '../../server/dev/fixtures/types.ts';
 import { getToday, systemClock } from '../../server/src/clock.ts';
-import { getButton, openTab } from './accountSteps.ts';
+import { getButton, openTab } from './userActions.ts';
 
 /** The ways in which people write a registration number. */
 const NUMBER_STYLES: ((regNumber: string) => string)[] = [

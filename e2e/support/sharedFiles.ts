@@ -1,6 +1,6 @@
 import { PDFParse } from 'pdf-parse';
 import type { Page } from 'playwright-core';
-import { getButton } from './accountSteps.ts';
+import { getButton } from './userActions.ts';
 
 interface SharedFile {
   fileName: string;

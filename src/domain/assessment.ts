@@ -15,7 +15,7 @@ import type {
   SignalKind,
   SignalResult,
 } from './signals/types';
-import { capitalise, joinSentences } from './text';
+import { capitaliseText, joinSentences } from './text';
 import type { Chip } from './tone';
 
 export type { Headline, Signal };
@@ -47,7 +47,7 @@ function getRank(finding: Finding): number {
 
 function createSignal(kind: SignalKind, result: SignalResult): Signal {
   const { tone, title, detail = null, isPending = false } = result;
-  return { kind, tone, label: capitalise(kind), title, detail, isPending };
+  return { kind, tone, label: capitaliseText(kind), title, detail, isPending };
 }
 
 /** The tier and activities of a registration that has ended permit nothing. */

@@ -1,5 +1,5 @@
 import type { Activity, BusinessType, Carrier, Nation, Tier } from '../api/types';
-import { capitalise, formatList } from './text';
+import { capitaliseText, formatList } from './text';
 
 export const BUSINESS_TYPE_LABELS: Record<BusinessType, string> = {
   company: 'Company',
@@ -33,7 +33,7 @@ export function getTierLabel(tier: Tier, nation: Nation): string {
 /** "Carrier, broker and dealer" */
 export function formatActivities(activities: readonly string[]): string {
   const names = ACTIVITIES.filter((activity) => activities.includes(activity));
-  return names.length === 0 ? 'Not stated' : capitalise(formatList(names));
+  return names.length === 0 ? 'Not stated' : capitaliseText(formatList(names));
 }
 
 export function formatAddress({ address, postcode }: Carrier): string | null {

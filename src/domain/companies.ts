@@ -1,5 +1,5 @@
 import type { Carrier, CheckSnapshot, CompanyState, CompanyStatus } from '../api/types';
-import { capitalise } from './text';
+import { capitaliseText } from './text';
 import type { Chip } from './tone';
 
 const COMPANY_STATE_LABELS: Record<CompanyState, string> = {
@@ -33,7 +33,7 @@ export function describeCompanyState({
   }
   const label =
     status === 'other' && rawStatus
-      ? capitalise(rawStatus.toLowerCase().replace(/-/g, ' '))
+      ? capitaliseText(rawStatus.toLowerCase().replace(/-/g, ' '))
       : COMPANY_STATE_LABELS[status];
   return { tone: status === 'dissolved' ? 'danger' : 'warning', label };
 }
@@ -60,7 +60,7 @@ export function listCompanyFlags(company: CompanyStatus): Chip[] {
 
 /** A company number on a register can be mistyped, so a differing company may not be the holder. */
 export function formatCompanyTitle(title: string, nameDiffers: boolean): string {
-  return nameDiffers ? `Linked ${title}` : capitalise(title);
+  return nameDiffers ? `Linked ${title}` : capitaliseText(title);
 }
 
 export function describeNameDifference(holderName: string, companyName: string): string {

@@ -6,7 +6,7 @@ import type {
   MatchBasis,
 } from '../api/types';
 import { subtractCalendarMonths } from './dates';
-import { capitalise, formatCount, formatList, formatNumber, joinParts } from './text';
+import { capitaliseText, formatCount, formatList, formatNumber, joinParts } from './text';
 import type { Tone } from './tone';
 
 const RECENT_MONTH_COUNT = 12;
@@ -40,7 +40,7 @@ export const MATCH_BASIS_LABELS: Record<MatchBasis, string> = {
 
 /** "Court case" */
 export function getEnforcementTypeLabel(type: EnforcementType): string {
-  return capitalise(TYPE_NOUNS[type]);
+  return capitaliseText(TYPE_NOUNS[type]);
 }
 
 export function getEnforcementTypeTone(type: EnforcementType): Tone {

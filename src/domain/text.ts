@@ -15,7 +15,7 @@ export function formatList(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 }
 
-export function capitalise(text: string): string {
+export function capitaliseText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -48,7 +48,7 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 /** Types a query and presses the return key. */
-export async function searchFor(query: string) {
+export async function submitSearch(query: string) {
   fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), query);
   fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
   await flushPromises();

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { getButton, goBack, openTab, waitForText } from '../../support/accountSteps.ts';
+import { getButton, goBack, openTab, waitForText } from '../../support/userActions.ts';
 import { failRequests, stallRequests } from '../pageFaults.ts';
 import type { Scenario } from '../scenario.ts';
 

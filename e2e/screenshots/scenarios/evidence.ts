@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { Page } from 'playwright-core';
 import { NAMED_FIRMS } from '../../../server/dev/fixtures/namedCases.ts';
-import { getButton, goBack, openResult, openTab, waitForText } from '../../support/accountSteps.ts';
+import { getButton, goBack, openResult, openTab, waitForText } from '../../support/userActions.ts';
 import { failRequests, stallRequests } from '../pageFaults.ts';
 import { grantPro, importFirms, openDialog, pressButton, SAVED_FIRMS } from '../savedSteps.ts';
 import type { Scenario } from '../scenario.ts';

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { NAMED_FIRMS } from '../../../server/dev/fixtures/namedCases.ts';
 import type { FixtureFirm } from '../../../server/dev/fixtures/types.ts';
 import type { CheckSnapshot } from '../../../src/api/types.ts';
-import { goBack, openResult, waitForText } from '../../support/accountSteps.ts';
+import { goBack, openResult, waitForText } from '../../support/userActions.ts';
 import { editResponses, failRequests, stallRequests, suspendToastTimer } from '../pageFaults.ts';
 import { pressButton } from '../savedSteps.ts';
 import type { Scenario } from '../scenario.ts';

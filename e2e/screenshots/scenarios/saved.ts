@@ -1,11 +1,5 @@
 import { NAMED_FIRMS } from '../../../server/dev/fixtures/namedCases.ts';
-import {
-  getButton,
-  goBack,
-  openTab,
-  saveCarrier,
-  waitForText,
-} from '../../support/accountSteps.ts';
+import { getButton, goBack, openTab, saveCarrier, waitForText } from '../../support/userActions.ts';
 import { failRequests, stallRequests } from '../pageFaults.ts';
 import { importFirms, pressButton, SAVED_FIRMS, waitForToastToClose } from '../savedSteps.ts';
 import type { Scenario } from '../scenario.ts';

@@ -1,10 +1,14 @@
 import type { Page } from 'playwright-core';
 import { NAMED_FIRMS } from '../../../server/dev/fixtures/namedCases.ts';
-import { getButton, goBack, openResult, waitForText } from '../../support/accountSteps.ts';
+import { getButton, goBack, openResult, waitForText } from '../../support/userActions.ts';
 import { failRequests, stallRequests } from '../pageFaults.ts';
 import type { Scenario } from '../scenario.ts';
 
-async function searchFor(page: Page, query: string, expectedText: string | RegExp): Promise<void> {
+async function submitSearch(
+  page: Page,
+  query: string,
+  expectedText: string | RegExp,
+): Promise<void> {
   await page.getByRole('searchbox').fill(query);
   await waitForText(page, expectedText);
 }
@@ -17,21 +21,21 @@ export const SCENARIOS: Scenario[] = [
         await waitForText(page, 'No searches yet');
         await page.getByRole('progressbar').waitFor({ state: 'detached' });
       },
-      results: (page) => searchFor(page, 'marlow vale', /^\d+ matches/),
-      'near-matches': (page) => searchFor(page, 'glenara', /near match/),
-      'long-name': (page) => searchFor(page, 'wessendale', NAMED_FIRMS.longName.name),
-      empty: (page) => searchFor(page, 'CBDU900999', 'No registered carrier found'),
+      results: (page) => submitSearch(page, 'marlow vale', /^\d+ matches/),
+      'near-matches': (page) => submitSearch(page, 'glenara', /near match/),
+      'long-name': (page) => submitSearch(page, 'wessendale', NAMED_FIRMS.longName.name),
+      empty: (page) => submitSearch(page, 'CBDU900999', 'No registered carrier found'),
       async history(page) {
         for (const firm of [NAMED_FIRMS.expiredYesterday, NAMED_FIRMS.allClear]) {
           await openResult(page, firm);
           await waitForText(page, /^Checked today/);
           await goBack(page);
         }
-        await searchFor(page, '', 'Your history');
+        await submitSearch(page, '', 'Your history');
       },
       async 'server-error'(page) {
         await failRequests(page, '/search');
-        await searchFor(page, 'tern point', 'Couldn’t reach Kerbcheck');
+        await submitSearch(page, 'tern point', 'Couldn’t reach Kerbcheck');
       },
       async 'retry-failed'(page) {
         await failRequests(page, '/search');
@@ -40,13 +44,13 @@ export const SCENARIOS: Scenario[] = [
       },
       async 'offline-cached'(page) {
         await page.context().setOffline(true);
-        await searchFor(page, 'marlow', 'may be out of date');
+        await submitSearch(page, 'marlow', 'may be out of date');
       },
-      'offline-history': (page) => searchFor(page, '', 'Your history'),
+      'offline-history': (page) => submitSearch(page, '', 'Your history'),
       async loading(page) {
         await page.context().setOffline(false);
         await stallRequests(page, '/search', 'loading');
-        await searchFor(page, 'quillon', 'Searching…');
+        await submitSearch(page, 'quillon', 'Searching…');
       },
     },
   },
@@ -56,7 +60,7 @@ export const SCENARIOS: Scenario[] = [
     installOptions: { isOffline: true },
     steps: {
       'first-use': (page) => waitForText(page, 'You’re offline'),
-      uncached: (page) => searchFor(page, 'marlow', 'Retry'),
+      uncached: (page) => submitSearch(page, 'marlow', 'Retry'),
     },
   },
   {
@@ -65,16 +69,16 @@ export const SCENARIOS: Scenario[] = [
     steps: {
       async slow(page) {
         await stallRequests(page, '/search', 'slow');
-        await searchFor(page, 'marlow', 'taking longer than usual');
+        await submitSearch(page, 'marlow', 'taking longer than usual');
       },
       async 'slow-cached'(page) {
-        await searchFor(page, 'tern point', '1 match');
+        await submitSearch(page, 'tern point', '1 match');
         await stallRequests(page, '/search', 'slow');
-        await searchFor(page, 'HU9 1TL', 'Stored on this phone');
+        await submitSearch(page, 'HU9 1TL', 'Stored on this phone');
       },
       async timeout(page) {
         await stallRequests(page, '/search', 'timeout');
-        await searchFor(page, 'quillon', 'That took too long');
+        await submitSearch(page, 'quillon', 'That took too long');
       },
     },
   },

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { FakeBillingOptions } from '../../../dev/billing.fake.ts';
-import { getButton, goBack, openTab, waitForText } from '../../support/accountSteps.ts';
+import { getButton, goBack, openTab, waitForText } from '../../support/userActions.ts';
 import { failRequests, stallRequests } from '../pageFaults.ts';
 import { openDialog, pressButton } from '../savedSteps.ts';
 import type { Scenario } from '../scenario.ts';

@@ -21,7 +21,7 @@ beforeAll(async () => {
   ]);
 });
 
-async function search(q: string, parameters = {}) {
+async function requestSearch(q: string, parameters = {}) {
   const { body } = await api
     .get('/search')
     .query({ q, ...parameters })
@@ -31,26 +31,26 @@ async function search(q: string, parameters = {}) {
 
 describe('numbers', () => {
   test('the same CBDU number in England and Wales returns both', async () => {
-    expect(await search('cbdu 900412')).toMatchObject({
+    expect(await requestSearch('cbdu 900412')).toMatchObject({
       queryType: 'number',
       ids: ['ENG-CBDU900412', 'WAL-CBDU900412'],
     });
   });
 
   test('leading zeros are significant', async () => {
-    expect((await search('CBDU090233')).ids).toEqual(['WAL-CBDU090233']);
+    expect((await requestSearch('CBDU090233')).ids).toEqual(['WAL-CBDU090233']);
   });
 
   test('a mistyped digit finds nothing', async () => {
-    expect(await search('CBDU900413')).toMatchObject({ queryType: 'number', ids: [] });
+    expect(await requestSearch('CBDU900413')).toMatchObject({ queryType: 'number', ids: [] });
   });
 
   test('a Northern Irish number lists the typed tier first', async () => {
-    expect((await search('roc lt 11325')).ids).toEqual(['NI-ROCLT11325', 'NI-ROCUT11325']);
+    expect((await requestSearch('roc lt 11325')).ids).toEqual(['NI-ROCLT11325', 'NI-ROCUT11325']);
   });
 
   test('digits alone list Northern Ireland first, upper tier before lower', async () => {
-    expect((await search('11325')).ids).toEqual([
+    expect((await requestSearch('11325')).ids).toEqual([
       'NI-ROCUT11325',
       'NI-ROCLT11325',
       'ENG-CBDU11325',
@@ -58,46 +58,50 @@ describe('numbers', () => {
   });
 
   test('a number in an unknown format is found', async () => {
-    expect((await search('xqz/77/1')).ids).toEqual(['WAL-XQZ771']);
+    expect((await requestSearch('xqz/77/1')).ids).toEqual(['WAL-XQZ771']);
   });
 
   test('digits with no hit fall back to names', async () => {
-    expect(await search('365')).toMatchObject({ queryType: 'name', ids: ['ENG-CBDU90233'] });
+    expect(await requestSearch('365')).toMatchObject({ queryType: 'name', ids: ['ENG-CBDU90233'] });
   });
 });
 
 describe('postcodes', () => {
   test('a full postcode ignores case and spacing', async () => {
-    expect(await search('ls102ru')).toMatchObject({
+    expect(await requestSearch('ls102ru')).toMatchObject({
       queryType: 'postcode',
       ids: ['ENG-CBDU900412'],
     });
   });
 
   test('an outward code excludes longer codes that start with it', async () => {
-    expect((await search('LS1')).ids).toEqual(['ENG-CBDU11325']);
+    expect((await requestSearch('LS1')).ids).toEqual(['ENG-CBDU11325']);
   });
 
   test('a half-typed postcode narrows the outward code', async () => {
-    expect((await search('LS10 3')).ids).toEqual(['ENG-CBDU90233']);
+    expect((await requestSearch('LS10 3')).ids).toEqual(['ENG-CBDU90233']);
   });
 
   test('an outward code with no hit falls back to names', async () => {
-    expect(await search('A1')).toMatchObject({ queryType: 'name', ids: ['ENG-CBDU11325'] });
+    expect(await requestSearch('A1')).toMatchObject({ queryType: 'name', ids: ['ENG-CBDU11325'] });
   });
 });
 
 describe('nations', () => {
   test.each(['CBDU900412', 'Cyf Afon', 'NP20 1AA'])('the filter applies to "%s"', async (query) => {
-    expect((await search(query, { nation: 'NI' })).ids).toEqual([]);
+    expect((await requestSearch(query, { nation: 'NI' })).ids).toEqual([]);
   });
 
   test('sourceDates omits a nation that is not loaded', async () => {
-    expect((await search('skips')).sourceDates).toEqual({ ENG: TODAY, WAL: TODAY, NI: TODAY });
+    expect((await requestSearch('skips')).sourceDates).toEqual({
+      ENG: TODAY,
+      WAL: TODAY,
+      NI: TODAY,
+    });
   });
 
   test('sourceDates omits the nations that the filter excludes', async () => {
-    expect((await search('skips', { nation: 'WAL' })).sourceDates).toEqual({ WAL: TODAY });
+    expect((await requestSearch('skips', { nation: 'WAL' })).sourceDates).toEqual({ WAL: TODAY });
   });
 });
 
@@ -112,7 +116,7 @@ describe('bad input', () => {
     '😀😀',
     '㍿'.repeat(200),
   ])('the query %j is plain text that matches nothing', async (query) => {
-    expect((await search(query)).ids).toEqual([]);
+    expect((await requestSearch(query)).ids).toEqual([]);
   });
 
   test.each([

@@ -8,7 +8,7 @@ function buildRows(names: string[]) {
   return names.map((name, index) => ({ regNumber: `CBDU${900_000 + index}`, name }));
 }
 
-async function search(q: string, parameters = {}) {
+async function requestSearch(q: string, parameters = {}) {
   const { body } = await api
     .get('/search')
     .query({ q, ...parameters })
@@ -33,7 +33,7 @@ test.each([
 ])('a name search ignores %s', async (_difference, query, name) => {
   await loadRegister(services, 'ENG', buildRows(['Unrelated Haulage Ltd', name]));
 
-  expect(await search(query)).toMatchObject({ names: [name], isNearMatch: false });
+  expect(await requestSearch(query)).toMatchObject({ names: [name], isNearMatch: false });
 });
 
 test.each([
@@ -47,7 +47,10 @@ test.each([
 ])('%s gives a near match', async (_error, query) => {
   await loadRegister(services, 'ENG', buildRows(['Smith Metals Ltd', 'Smyth Roofing Ltd']));
 
-  expect(await search(query)).toMatchObject({ names: ['Smith Metals Ltd'], isNearMatch: true });
+  expect(await requestSearch(query)).toMatchObject({
+    names: ['Smith Metals Ltd'],
+    isNearMatch: true,
+  });
 });
 
 test('an unknown firm is not matched on its common words', async () => {
@@ -57,25 +60,25 @@ test('an unknown firm is not matched on its common words', async () => {
     buildRows(['Smith Waste Services Ltd', 'Waste Services Ltd']),
   );
 
-  expect((await search('Zebedee Waste Services')).names).toEqual([]);
+  expect((await requestSearch('Zebedee Waste Services')).names).toEqual([]);
 });
 
 test('a digit in a name is never corrected', async () => {
   await loadRegister(services, 'ENG', buildRows(['Route 366 Skips']));
 
-  expect((await search('Route 365 Skips')).names).toEqual([]);
+  expect((await requestSearch('Route 365 Skips')).names).toEqual([]);
 });
 
 test('a trading name finds its holder', async () => {
   await loadRegister(services, 'ENG', buildRows(['Owen Pryce trading as Tidy Yards']));
 
-  expect((await search('tidy yards')).names).toEqual(['Owen Pryce']);
+  expect((await requestSearch('tidy yards')).names).toEqual(['Owen Pryce']);
 });
 
 test('"Rochdale Skips" is a name', async () => {
   await loadRegister(services, 'ENG', buildRows(['Rochdale Skips Ltd']));
 
-  expect(await search('Rochdale Skips')).toMatchObject({
+  expect(await requestSearch('Rochdale Skips')).toMatchObject({
     queryType: 'name',
     names: ['Rochdale Skips Ltd'],
   });
@@ -86,7 +89,7 @@ test('exact names rank first, then listed before unlisted', async () => {
   await loadRegister(services, 'ENG', rows, { sourceDate: '2027-01-10' });
   await loadRegister(services, 'ENG', rows.slice(0, 1), { sourceDate: '2027-01-11' });
 
-  const { names } = await search('tern skips');
+  const { names } = await requestSearch('tern skips');
 
   expect(names).toEqual(['Tern Skips', 'Tern Skips North', 'Tern Skips East']);
 });
@@ -95,7 +98,7 @@ test('a renamed carrier is no longer found by its old name', async () => {
   await loadRegister(services, 'ENG', buildRows(['Tern Skips']), { sourceDate: '2027-01-10' });
   await loadRegister(services, 'ENG', buildRows(['Heron Hire']), { sourceDate: '2027-01-11' });
 
-  expect((await search('tern skips')).names).toEqual([]);
+  expect((await requestSearch('tern skips')).names).toEqual([]);
 });
 
 test('pages list every match once', async () => {
@@ -104,7 +107,7 @@ test('pages list every match once', async () => {
   );
   await loadRegister(services, 'ENG', buildRows(names));
 
-  const pages = await Promise.all([1, 2, 3].map((page) => search('skips', { page })));
+  const pages = await Promise.all([1, 2, 3].map((page) => requestSearch('skips', { page })));
 
   expect(pages.map((page) => page.hasMore)).toEqual([true, true, false]);
   expect(new Set(pages.flatMap((page) => page.names)).size).toBe(45);
@@ -113,5 +116,5 @@ test('pages list every match once', async () => {
 test('a letter beside digits is corrected', async () => {
   await loadRegister(services, 'ENG', buildRows(['365Clearance Ltd']));
 
-  expect((await search('365clerance')).names).toEqual(['365Clearance Ltd']);
+  expect((await requestSearch('365clerance')).names).toEqual(['365Clearance Ltd']);
 });

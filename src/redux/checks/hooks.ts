@@ -6,7 +6,7 @@ import type { Carrier, CheckSnapshot, SourceDate } from '../../api/types';
 import { assessCarrier, type Assessment } from '../../domain/assessment';
 import { getSourceDate, type RegisterDates } from '../../domain/sources';
 import { useServices } from '../../services/ServicesContext';
-import { selectHistoryPageOf } from '../history/selectors';
+import { selectHistoryPageByCarrier } from '../history/selectors';
 import { carrierViewed } from '../history/slice';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { useToday } from '../session/hooks';
@@ -74,7 +74,7 @@ export function useCarrierCheck(carrierId: string, row?: Carrier): CarrierCheck 
     refetchOnMountOrArgChange: true,
   });
   const { carrier = row ?? null, snapshot = null } = useStoredCheck(carrierId) ?? {};
-  const historyPage = useAppSelector((state) => selectHistoryPageOf(state, row));
+  const historyPage = useAppSelector((state) => selectHistoryPageByCarrier(state, row));
   const today = useToday();
   const leadDays = useLeadDays();
   const failure = getFailure(error);

@@ -36,7 +36,10 @@ const selectSearchEntries = createSelector([selectHistory], (history) =>
 );
 
 /** The stored search that this very row came from. */
-export function selectHistoryPageOf(state: RootState, row?: Carrier): SearchPage | undefined {
+export function selectHistoryPageByCarrier(
+  state: RootState,
+  row?: Carrier,
+): SearchPage | undefined {
   return row && selectSearchEntries(state).find(({ page }) => page.results.includes(row))?.page;
 }
 

@@ -12,7 +12,7 @@ import { RowContainer } from '../../components/RowContainer';
 import { describeAlert } from '../../domain/alerts';
 import { formatRelativeDateTime } from '../../domain/dates';
 import { NATION_DETAILS } from '../../domain/nations';
-import { capitalise, joinParts } from '../../domain/text';
+import { capitaliseText, joinParts } from '../../domain/text';
 import { markAlertsRead } from '../../redux/alerts/thunks';
 import { useAppDispatch } from '../../redux/hooks';
 import { useToday } from '../../redux/session/hooks';
@@ -36,7 +36,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
   const dispatch = useAppDispatch();
   const today = useToday();
   const { tone, title, detail } = describeAlert(alert);
-  const time = capitalise(formatRelativeDateTime(alert.createdAt, today));
+  const time = capitaliseText(formatRelativeDateTime(alert.createdAt, today));
 
   function openResult(): void {
     if (!alert.read) void dispatch(markAlertsRead([alert.id]));

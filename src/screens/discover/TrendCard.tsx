@@ -8,7 +8,7 @@ import {
   describeTrendCoverage,
   formatOptionalCount,
 } from '../../domain/statistics';
-import { capitalise } from '../../domain/text';
+import { capitaliseText } from '../../domain/text';
 import { ChartCard, NoData } from './charts/ChartCard';
 import { FigureTable } from './charts/FigureTable';
 import { TrendChart, TrendLegend } from './charts/TrendChart';
@@ -25,7 +25,7 @@ export function TrendCard({ days }: { days: readonly DailyCounts[] }): ReactElem
   }
   const rows = days.map((day) => ({
     label: formatShortDate(day.date),
-    detail: capitalise(describeDailyCoverage(day)),
+    detail: capitaliseText(describeDailyCoverage(day)),
     values: [day.newCount, day.lapsedCount].map(formatOptionalCount),
   }));
 

@@ -10,7 +10,7 @@ import {
   navigateTo,
   press,
   renderApp,
-  searchFor,
+  submitSearch,
   setIsOnline,
 } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
@@ -48,7 +48,7 @@ describe('the handover form', () => {
 
   it('records an empty search with every field blank', async () => {
     await renderApp(createTestServices());
-    await searchFor('Nobody');
+    await submitSearch('Nobody');
     await press('Record a handover');
 
     await press('Save record');

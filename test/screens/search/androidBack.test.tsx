@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createTestServices } from '../../support/createTestServices';
-import { renderApp, searchFor } from '../../support/renderApp';
+import { renderApp, submitSearch } from '../../support/renderApp';
 
 it('clears the query instead of leaving the app when the back button is pressed', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderApp(createTestServices());
-  await searchFor('marlow');
+  await submitSearch('marlow');
   // The system calls the newest listener first.
   const onBackPress = addListener.mock.lastCall?.[1];
 

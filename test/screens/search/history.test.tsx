@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCarrier } from '../../support/builders';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { goBack, press, renderApp, searchFor } from '../../support/renderApp';
+import { goBack, press, renderApp, submitSearch } from '../../support/renderApp';
 
 async function restartOffline(services: TestServices) {
   screen.unmount();
@@ -39,7 +39,7 @@ it('reports a failure to load recent checks instead of an empty list', async () 
 it('reopens the cached results of a search from the history while offline', async () => {
   const services = createTestServices();
   await renderApp(services);
-  await searchFor('LS10 2RU');
+  await submitSearch('LS10 2RU');
   await restartOffline(services);
 
   await press(/LS10 2RU/);
@@ -51,7 +51,7 @@ it('reopens the cached results of a search from the history while offline', asyn
 it('reopens a checked carrier with the time of its snapshot while offline', async () => {
   const services = createTestServices();
   await renderApp(services);
-  await searchFor('skips');
+  await submitSearch('skips');
   await press(/Marlow Vale Skips Ltd/);
   await restartOffline(services);
 
@@ -65,7 +65,7 @@ it('reopens a checked carrier with the time of its snapshot while offline', asyn
 it('does not report an uncached query as no match while offline', async () => {
   await renderApp(createTestServices({ isOnline: false }));
 
-  await searchFor('marlow');
+  await submitSearch('marlow');
 
   expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
   expect(screen.queryByText(/No registered carrier found/)).not.toBeOnTheScreen();
@@ -73,7 +73,7 @@ it('does not report an uncached query as no match while offline', async () => {
 
 it('lists a number search and the carrier that it opened as one row', async () => {
   await renderApp(createTestServices());
-  await searchFor('CBDU900412');
+  await submitSearch('CBDU900412');
   await press(/Marlow Vale Skips Ltd/);
   await goBack();
 
@@ -85,10 +85,10 @@ it('lists a number search and the carrier that it opened as one row', async () =
 it('offers the stored matches while a search is slow', async () => {
   const services = createTestServices();
   await renderApp(services);
-  await searchFor('LS10 2RU');
+  await submitSearch('LS10 2RU');
   services.backend.holdNextResponse('GET /search');
 
-  await searchFor('marlow');
+  await submitSearch('marlow');
 
   expect(await screen.findByRole('heading', { name: 'Stored on this phone' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Marlow Vale Skips Ltd/ })).toBeOnTheScreen();
@@ -97,7 +97,7 @@ it('offers the stored matches while a search is slow', async () => {
 it('offers the regulators without a retry while offline', async () => {
   await renderApp(createTestServices({ isOnline: false }));
 
-  await searchFor('marlow');
+  await submitSearch('marlow');
 
   expect(screen.getByRole('button', { name: 'Call the Environment Agency' })).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import {
   TODAY,
 } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, searchFor } from '../../support/renderApp';
+import { press, renderApp, submitSearch } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 const ENGLISH_CARRIER = buildCarrier();
@@ -40,14 +40,14 @@ describe('matches', () => {
   it('makes no request for a single character', async () => {
     const backend = await renderSearch();
 
-    await searchFor('m');
+    await submitSearch('m');
 
     expect(backend.listRequests('GET /search')).toEqual([]);
   });
 
   it('narrows the matches to the chosen nation', async () => {
     await renderSearch();
-    await searchFor('marlow');
+    await submitSearch('marlow');
 
     await press('Wales', 'radio');
 
@@ -58,8 +58,8 @@ describe('matches', () => {
   it('discards a response that arrives after a newer query', async () => {
     const backend = await renderSearch();
     const releaseFirstResponse = backend.holdNextResponse('GET /search');
-    await searchFor('skips');
-    await searchFor('recycling');
+    await submitSearch('skips');
+    await submitSearch('recycling');
 
     releaseFirstResponse();
     await flushPromises();
@@ -74,10 +74,10 @@ describe('matches', () => {
       status: 200,
       body: buildSearchPage({ queryType: 'number' }),
     }));
-    await searchFor('CBDU900412');
+    await submitSearch('CBDU900412');
     backend.holdNextResponse('GET /search');
 
-    await searchFor('CBDU900413');
+    await submitSearch('CBDU900413');
 
     expect(screen.queryByText(ENGLISH_CARRIER.name)).not.toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('matches', () => {
       body: buildSearchPage({ isNearMatch: true }),
     }));
 
-    await searchFor('marlwo');
+    await submitSearch('marlwo');
 
     expect(screen.getByRole('heading', { name: '1 near match' })).toBeOnTheScreen();
     expect(screen.getByText(/Nothing matches “marlwo” exactly/)).toBeOnTheScreen();
@@ -98,14 +98,14 @@ describe('matches', () => {
   it('loads the next page at the end of the list', async () => {
     await renderSearch(buildCarriers(25));
 
-    await searchFor('haulier');
+    await submitSearch('haulier');
 
     expect(await screen.findByRole('heading', { name: '25 matches' })).toBeOnTheScreen();
   });
 
   it('opens Result from a row', async () => {
     await renderSearch();
-    await searchFor('skips');
+    await submitSearch('skips');
 
     await press(/Marlow Vale Skips Ltd/);
 
@@ -117,7 +117,7 @@ describe('no match', () => {
   it('says that no match does not prove they are unregistered', async () => {
     await renderSearch();
 
-    await searchFor('CBDU900999');
+    await submitSearch('CBDU900999');
 
     expect(
       screen.getByText(
@@ -133,7 +133,7 @@ describe('no match', () => {
       body: buildSearchPage({ results: [], sourceDates: { ENG: TODAY } }),
     }));
 
-    await searchFor('CBDU900999');
+    await submitSearch('CBDU900999');
 
     expect(screen.getByText('Searched · Data as of 11 Jan 2027')).toBeOnTheScreen();
     expect(screen.getAllByText('Not searched')).toHaveLength(3);
@@ -142,7 +142,7 @@ describe('no match', () => {
   it('offers to clear the nation filter', async () => {
     await renderSearch();
     await press('Scotland', 'radio');
-    await searchFor('skips');
+    await submitSearch('skips');
 
     await press('Search all four nations');
 
@@ -155,7 +155,7 @@ describe('a request that does not succeed', () => {
     const backend = await renderSearch();
     backend.holdNextResponse('GET /search');
 
-    await searchFor('marlow');
+    await submitSearch('marlow');
 
     expect(screen.getByRole('progressbar', { name: 'Searching the registers' })).toBeOnTheScreen();
     expect(await screen.findByText(/taking longer than usual/)).toBeOnTheScreen();
@@ -170,7 +170,7 @@ describe('a request that does not succeed', () => {
       const backend = await renderSearch();
       backend.setFault('GET /search', fault);
 
-      await searchFor('marlow');
+      await submitSearch('marlow');
 
       expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
       expect(screen.queryByText(/No registered carrier found/)).not.toBeOnTheScreen();
@@ -180,7 +180,7 @@ describe('a request that does not succeed', () => {
   it('lists the matches after a successful retry', async () => {
     const backend = await renderSearch();
     backend.setFault('GET /search', 'timeout');
-    await searchFor('marlow');
+    await submitSearch('marlow');
     backend.setFault('GET /search', null);
 
     await press('Retry');
@@ -191,7 +191,7 @@ describe('a request that does not succeed', () => {
   it('offers the regulators after a failed retry', async () => {
     const backend = await renderSearch();
     backend.setFault('GET /search', 500);
-    await searchFor('marlow');
+    await submitSearch('marlow');
 
     await press('Retry');
 
