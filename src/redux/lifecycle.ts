@@ -8,7 +8,7 @@ import { selectIsPro } from './pro/selectors';
 import { notifyProEnded, refreshEntitlement } from './pro/thunks';
 import { refreshSavedCarriers, refreshSavedCarriersIfDue } from './saved/refresh';
 import { connectivityChanged, todayChanged } from './session/slice';
-import { rehydrate } from './storage/thunks';
+import { rehydrateState } from './storage/thunks';
 import type { AppThunk } from './types';
 import { sendUsageCounts, trackEvent } from './usage/thunks';
 
@@ -17,7 +17,7 @@ const RETRY_INTERVAL_MS = 60_000;
 /** Brings the phone and the server up to date with each other. */
 function syncWithServer(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (!(await dispatch(rehydrate()))) return;
+    if (!(await dispatch(rehydrateState()))) return;
     void dispatch(refreshPushRegistration());
     await dispatch(refreshEntitlement());
     // The server also refuses a purchase that it cannot verify yet, so it is asked again.
@@ -92,7 +92,7 @@ export function startForegroundLifecycle(): AppThunk<Unsubscribe> {
 /** The 12-hour task. Resolves to whether it succeeded. */
 export function runBackgroundRefresh(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { persistence }) => {
-    if (!(await dispatch(rehydrate()))) return false;
+    if (!(await dispatch(rehydrateState()))) return false;
     await dispatch(refreshEntitlement());
     // The server can end Pro while nothing on the phone changes.
     const syncFailure = await dispatch(resyncDevice());

@@ -27,7 +27,7 @@ export function createFakeBackend(snapshots: CheckSnapshot[], getIsOnline: () =>
   const data: BackendData = { snapshots, recentCarriers: [], alerts: [], devices: new Map() };
   const findSnapshot = (id: string) => data.snapshots.find(({ carrierId }) => carrierId === id);
 
-  function search({ params }: FakeRequest) {
+  function searchCarriers({ params }: FakeRequest) {
     const query = normaliseQuery(String(params.q));
     const matches = data.snapshots
       .map(({ carrier }) => carrier)
@@ -42,7 +42,7 @@ export function createFakeBackend(snapshots: CheckSnapshot[], getIsOnline: () =>
 
   const server = createFakeHttpServer(
     {
-      'GET /search': search,
+      'GET /search': searchCarriers,
       'GET /carriers': ({ path }) => {
         const snapshot = findSnapshot(path.replace('/carriers/', ''));
         return snapshot ? { status: 200, body: snapshot } : createProblem(404);

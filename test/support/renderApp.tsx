@@ -42,7 +42,7 @@ export async function goBack() {
 }
 
 /** Presses the control with this role and name, and completes the requests that it starts. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPromises();
 }

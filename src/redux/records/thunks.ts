@@ -3,7 +3,7 @@ import { parseStoredText, readTexts, splitIntoBatches } from '../storage/batches
 import { getRecordKey, type RecordReference } from '../storage/keys';
 import { recordSchema } from '../storage/schemas';
 import { storageProblemOccurred } from '../storage/slice';
-import { rehydrate } from '../storage/thunks';
+import { rehydrateState } from '../storage/thunks';
 import type { AppThunk } from '../types';
 import { trackEvent } from '../usage/thunks';
 import { getRecordReference, recordAdded, recordsLoaded } from './slice';
@@ -11,7 +11,7 @@ import { getRecordReference, recordAdded, recordsLoaded } from './slice';
 /** Resolves to the record once it is in storage, or to null after reporting a storage problem. */
 export function addRecord(details: HandoverDetails): AppThunk<Promise<HandoverRecord | null>> {
   return async (dispatch, getState, { services, persistence }) => {
-    if (!(await dispatch(rehydrate()))) return null;
+    if (!(await dispatch(rehydrateState()))) return null;
     // Parsing copies the subject, and guarantees that what is written can be read back.
     const record = recordSchema.parse({
       ...details,
@@ -33,7 +33,7 @@ export function addRecord(details: HandoverDetails): AppThunk<Promise<HandoverRe
 export function loadRecords(references: RecordReference[]): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { services: { storage }, mutexes }) =>
     mutexes.records.runExclusive(async () => {
-      if (!(await dispatch(rehydrate()))) return false;
+      if (!(await dispatch(rehydrateState()))) return false;
       const { byId } = getState().records;
       const loaded: Record<string, HandoverRecord | null> = {};
       for (const batch of splitIntoBatches(references.filter(({ id }) => !(id in byId)))) {

@@ -4,7 +4,7 @@ import type { Carrier } from '../../api/types';
 import { FREE_SAVED_LIMIT, PRO_SAVED_LIMIT } from '../../domain/limits';
 import { selectIsPro } from '../pro/selectors';
 import type { SavedCarrier } from '../storage/schemas';
-import { flushStorage, rehydrate } from '../storage/thunks';
+import { flushStorage, rehydrateState } from '../storage/thunks';
 import type { AppThunk } from '../types';
 import { trackEvent } from '../usage/thunks';
 import { refreshOutdatedSnapshots } from './refresh';
@@ -19,7 +19,7 @@ export function saveCarriers(
   entries: { carrier: Carrier; note?: string | null }[],
 ): AppThunk<Promise<SaveOutcome>> {
   return async (dispatch, getState, { services: { clock } }) => {
-    if (!(await dispatch(rehydrate()))) return 'storage_failed';
+    if (!(await dispatch(rehydrateState()))) return 'storage_failed';
     const state = getState();
     const savedAt = clock.now().toISOString();
     const saves = uniqBy(entries, ({ carrier }) => carrier.id).map(({ carrier, note }) => ({
@@ -69,7 +69,7 @@ export function undoRemoveCarrier(removed: SavedCarrier): AppThunk {
 /** Resolves to whether the note reached storage. */
 export function saveNote(carrierId: string, note: string): AppThunk<Promise<boolean>> {
   return async (dispatch) => {
-    if (!(await dispatch(rehydrate()))) return false;
+    if (!(await dispatch(rehydrateState()))) return false;
     dispatch(noteChanged({ carrierId, note }));
     return dispatch(flushStorage());
   };

@@ -5,7 +5,7 @@ import { getFailure, type ApiFailure } from '../../api/failure';
 import { historyCleared } from '../history/slice';
 import { createDevice } from '../storage/readStoredState';
 import { deviceDataDeleted } from '../storage/slice';
-import { rehydrate } from '../storage/thunks';
+import { rehydrateState } from '../storage/thunks';
 import type { AppThunk } from '../types';
 
 /** Also forgets the snapshots of carriers that are not saved, since they show what was opened. */
@@ -23,7 +23,7 @@ export function clearHistory(): AppThunk {
  */
 export function deleteDeviceData(): AppThunk<Promise<ApiFailure | null>> {
   return async (dispatch, getState, { services, persistence, mutexes }) => {
-    if (!(await dispatch(rehydrate()))) return { kind: 'storage' };
+    if (!(await dispatch(rehydrateState()))) return { kind: 'storage' };
     // A response that arrived after the deletion would put deleted data back.
     const releases = [
       await mutexes.saved.acquire(),

@@ -23,7 +23,7 @@ function loadStoredState(): AppThunk<Promise<void>> {
 }
 
 /** Resolves to whether the stored state is loaded. After a failure, the next call tries again. */
-export function rehydrate(): AppThunk<Promise<boolean>> {
+export function rehydrateState(): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { mutexes }) =>
     mutexes.rehydration.runExclusive(async () => {
       if (selectIsStorageReady(getState())) return true;

@@ -42,7 +42,7 @@ export function FilingList({ companyNumber, header }: FilingListProps): ReactEle
     if (hasNextPage && !isFetching) void fetchNextPage();
   }
 
-  function retry(): void {
+  function retryRequest(): void {
     void (hasNextPage ? fetchNextPage() : refetch());
   }
 
@@ -59,7 +59,7 @@ export function FilingList({ companyNumber, header }: FilingListProps): ReactEle
         <FailureBanner
           kind={getRetryableKind(failure)}
           message="The filings couldn’t be loaded. You can also read them at Companies House."
-          onRetry={retry}
+          onRetry={retryRequest}
           isRetrying={isFetching}
         />
       );
@@ -93,7 +93,7 @@ export function FilingList({ companyNumber, header }: FilingListProps): ReactEle
       }
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={
-        data && <NextPageStatus failure={failure} isFetching={isFetching} onRetry={retry} />
+        data && <NextPageStatus failure={failure} isFetching={isFetching} onRetry={retryRequest} />
       }
     />
   );

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { useAppDispatch } from '../../redux/hooks';
 import { useIsPro } from '../../redux/pro/hooks';
 import { useHasStorageFailed } from '../../redux/storage/hooks';
-import { rehydrate } from '../../redux/storage/thunks';
+import { rehydrateState } from '../../redux/storage/thunks';
 import { useProGate } from '../paywall/useProGate';
 
 export function NoSavedCarriers(): ReactElement {
@@ -26,7 +26,7 @@ export function NoSavedCarriers(): ReactElement {
         title="Couldn’t read your saved carriers"
         message="This phone’s storage didn’t answer. Nothing has been deleted."
       >
-        <Button label="Retry" icon="refresh" onPress={() => void dispatch(rehydrate())} />
+        <Button label="Retry" icon="refresh" onPress={() => void dispatch(rehydrateState())} />
       </EmptyState>
     );
   }

@@ -4,7 +4,7 @@ import type { Alert } from '../../../src/api/types';
 import { buildAlert, buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
 import { expirePro, openSaved } from '../../support/openSaved';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 const ALERT = buildAlert();
@@ -28,7 +28,7 @@ describe('inbox', () => {
   it('shows the type, carrier and date of an alert', async () => {
     await receiveAlerts([ALERT]);
 
-    await press('Alerts, 1 unread');
+    await pressControl('Alerts, 1 unread');
 
     expect(screen.getByRole('button', { name: /Registration expiring/ })).toHaveTextContent(
       /Marlow Vale Skips Ltd.*Unread · Today at 09:41/,
@@ -37,9 +37,9 @@ describe('inbox', () => {
 
   it('opens Result and marks only the pressed alert as read', async () => {
     const { backend } = await receiveAlerts([ALERT, SECOND_ALERT]);
-    await press('Alerts, 2 unread');
+    await pressControl('Alerts, 2 unread');
 
-    await press(/Registration expiring/);
+    await pressControl(/Registration expiring/);
 
     expect(queryResult()).toBeOnTheScreen();
     expect(backend.data.alerts.map((alert) => alert.read)).toEqual([true, false]);
@@ -47,9 +47,9 @@ describe('inbox', () => {
 
   it('marks every alert as read at once', async () => {
     const { backend } = await receiveAlerts([ALERT, SECOND_ALERT]);
-    await press('Alerts, 2 unread');
+    await pressControl('Alerts, 2 unread');
 
-    await press('Mark all read');
+    await pressControl('Mark all read');
 
     expect(backend.data.alerts.map((alert) => alert.read)).toEqual([true, true]);
   });
@@ -57,7 +57,7 @@ describe('inbox', () => {
   it('lists alerts with notification permission denied', async () => {
     await receiveAlerts([ALERT], 'denied');
 
-    await press('Alerts, 1 unread');
+    await pressControl('Alerts, 1 unread');
 
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
     expect(screen.getByText('Registration expiring')).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('inbox', () => {
   it('keeps alerts readable after Pro has ended', async () => {
     await expirePro(await receiveAlerts([ALERT]));
 
-    await press('Alerts, 1 unread');
+    await pressControl('Alerts, 1 unread');
 
     expect(screen.getByText('Registration expiring')).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe('inbox', () => {
     const { backend } = await receiveAlerts([]);
     backend.setFault('GET /alerts', 500);
 
-    await press('Alerts');
+    await pressControl('Alerts');
 
     expect(screen.getByText('Couldn’t reach Kerbcheck')).toBeOnTheScreen();
     expect(screen.queryByText('No alerts yet')).not.toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('notification permission', () => {
   it('is not requested when a free user saves a carrier', async () => {
     const { push } = await openResult(buildSnapshot());
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await push.getPermission()).toBe('undetermined');
   });

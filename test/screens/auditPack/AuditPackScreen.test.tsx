@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildCarrier, buildSnapshot } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { navigateTo, press, renderApp } from '../../support/renderApp';
+import { navigateTo, pressControl, renderApp } from '../../support/renderApp';
 import { saveAndSync } from '../../support/savedCarriers';
 
 async function renderWithSavedCarrier() {
@@ -19,7 +19,7 @@ describe('the audit pack', () => {
     backend.data.snapshots = [buildSnapshot({ carrier: buildCarrier({ regStatus: 'revoked' }) })];
     await navigateTo('AuditPack');
 
-    await press('Share carriers CSV');
+    await pressControl('Share carriers CSV');
 
     expect(documents.shareCsv.mock.calls[0]?.[0].text).toContain('Registration revoked');
   });
@@ -49,8 +49,8 @@ describe('the audit pack', () => {
     backend.setFault('POST /snapshots', 500);
     await navigateTo('AuditPack');
 
-    await press('Export PDF');
-    await press('Share PDF');
+    await pressControl('Export PDF');
+    await pressControl('Share PDF');
 
     expect(documents.sharePdf.mock.calls[0]?.[0].html).toContain('1 of 1 re-check failed');
   });
@@ -60,7 +60,7 @@ describe('the audit pack', () => {
     documents.shareCsv.mockRejectedValue(new Error('Disk full'));
     await navigateTo('AuditPack');
 
-    await press('Share carriers CSV');
+    await pressControl('Share carriers CSV');
 
     expect(screen.getByText('Couldn’t share the CSV')).toBeOnTheScreen();
   });

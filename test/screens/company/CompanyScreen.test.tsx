@@ -4,7 +4,7 @@ import type { CompanyStatus, Filing } from '../../../src/api/types';
 import { buildCompany, buildSnapshot } from '../../support/builders';
 import { createProblem, type RouteHandler } from '../../support/fakeHttpServer';
 import { openResult } from '../../support/openResult';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 
 const ACCOUNTS: Filing = {
   id: '1',
@@ -37,7 +37,7 @@ function serveFilings(filings: Filing[]): RouteHandler {
 async function openCompany(handler: RouteHandler, overrides: Partial<CompanyStatus> = {}) {
   const { backend } = await openResult(buildSnapshot({ company: buildCompany(overrides) }));
   backend.setHandler('GET /companies', handler);
-  await press('Company');
+  await pressControl('Company');
   return backend;
 }
 
@@ -76,7 +76,7 @@ it('loads the filings after a retry', async () => {
   const backend = await openCompany(() => createProblem(503));
   backend.setHandler('GET /companies', serveFilings([ACCOUNTS]));
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText(ACCOUNTS.description)).toBeOnTheScreen();
 });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { NationStats } from '../../../src/api/types';
 import { createStatisticsServices, openDiscover } from '../../support/openDiscover';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 import { buildNationStats, NOT_LOADED } from '../../support/statistics';
 
 async function openNations(nations: NationStats[] = [buildNationStats()]) {
   const services = await createStatisticsServices({ nations });
   await openDiscover(services);
-  await press('Nations', 'radio');
+  await pressControl('Nations', 'radio');
   return services;
 }
 
@@ -18,7 +18,7 @@ test('the picker changes the figures', async () => {
     buildNationStats({ nation: 'WAL', registrationCount: 21_440 }),
   ]);
 
-  await press('Wales', 'radio');
+  await pressControl('Wales', 'radio');
 
   expect(screen.getByLabelText('Registrations in force: 21,440')).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('one nation’s figures are not shown while another’s load', async () => 
   const { backend } = await openNations([buildNationStats(), buildNationStats({ nation: 'WAL' })]);
   backend.holdNextResponse('GET /stats');
 
-  await press('Wales', 'radio');
+  await pressControl('Wales', 'radio');
 
   expect(screen.getByLabelText('Loading statistics')).toBeOnTheScreen();
   expect(screen.queryByText('318,204')).toBeNull();
@@ -58,7 +58,7 @@ test('regional counts are labelled as approximate', async () => {
 test('an upcoming expiry opens its Result', async () => {
   await openNations();
 
-  await press(/Expiry date 23 Jan 2027/);
+  await pressControl(/Expiry date 23 Jan 2027/);
 
   expect(await screen.findByText('Registered to carry waste')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { StatsOverview } from '../../../src/api/types';
 import { buildEnforcementAction } from '../../support/builders';
 import { createStatisticsServices, openDiscover } from '../../support/openDiscover';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 import {
   buildDailyCounts,
   buildDays,
@@ -49,7 +49,7 @@ test('the trend chart has a text alternative', async () => {
 test('the daily figures show a day without a file as no data', async () => {
   await openOverview({ days: buildDays({ 28: NO_FILE }) });
 
-  await press('Show daily figures');
+  await pressControl('Show daily figures');
 
   expect(
     screen.getByLabelText('10 Jan · New: No data · Lapsed: No data · No register file'),
@@ -75,7 +75,7 @@ test('each nation has a dated count, or no data', async () => {
 test('a linked action opens its carrier’s Result', async () => {
   await openOverview();
 
-  await press(/Court case · 12 Jun 2026 · £4,200 fine/);
+  await pressControl(/Court case · 12 Jun 2026 · £4,200 fine/);
 
   expect(await screen.findByText('Registered to carry waste')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import type { TestServices } from '../../support/createTestServices';
 import { createStatisticsServices, openDiscover } from '../../support/openDiscover';
-import { navigateTo, press, setIsOnline } from '../../support/renderApp';
+import { navigateTo, pressControl, setIsOnline } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 import { buildDailyCounts, buildOverview } from '../../support/statistics';
 
@@ -33,7 +33,7 @@ describe('access', () => {
   test('a purchase replaces the Paywall with the figures', async () => {
     await openDiscover(await createStatisticsServices({ isPro: false }));
 
-    await press(/^Purchase/);
+    await pressControl(/^Purchase/);
 
     expect(await screen.findByLabelText(FIGURE_LABEL)).toBeOnTheScreen();
   });
@@ -47,7 +47,7 @@ describe('access', () => {
     await openDiscover(services);
     const releaseResponse = services.backend.holdNextResponse('PUT /device');
 
-    await press(/^Purchase/);
+    await pressControl(/^Purchase/);
     releaseResponse();
 
     expect(await screen.findByText(/We couldn’t confirm your purchase/)).toBeOnTheScreen();
@@ -102,7 +102,7 @@ describe('requests', () => {
     await openDiscover(services);
     services.backend.setFault('GET /stats', null);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByLabelText(FIGURE_LABEL)).toBeOnTheScreen();
   });

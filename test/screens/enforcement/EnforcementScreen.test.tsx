@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import type { EnforcementAction } from '../../../src/api/types';
 import { buildEnforcementAction, buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 
 async function openEnforcement(overrides: Partial<EnforcementAction> = {}) {
   await openResult(buildSnapshot({ enforcement: [buildEnforcementAction(overrides)] }));
-  await press('Enforcement');
+  await pressControl('Enforcement');
 }
 
 it('shows the offence, legislation and fine of a court case', async () => {

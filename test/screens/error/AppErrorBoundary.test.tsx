@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCarrier, buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 
 /** Result throws when it formats this date. */
 const MALFORMED_SNAPSHOT = buildSnapshot({ carrier: buildCarrier({ expiryDate: 'not a date' }) });
@@ -22,7 +22,7 @@ it('reports a render failure through POST /events', async () => {
 it('leads back to Search after a render failure', async () => {
   await openResult(MALFORMED_SNAPSHOT, ({ backend }) => backend.setFault('GET /carriers', 500));
 
-  await press('Back to Search');
+  await pressControl('Back to Search');
 
   expect(screen.getByRole('searchbox')).toBeOnTheScreen();
 });

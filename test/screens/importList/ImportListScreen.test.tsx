@@ -5,7 +5,7 @@ import { buildCarrier, buildCarriers, buildSnapshot, REGISTER_DATES } from '../.
 import { createTestServices } from '../../support/createTestServices';
 import { buildImportRow } from '../../support/evidence';
 import { createProblem } from '../../support/fakeHttpServer';
-import { goBack, navigateTo, press, renderApp } from '../../support/renderApp';
+import { goBack, navigateTo, pressControl, renderApp } from '../../support/renderApp';
 import { saveAndSync } from '../../support/savedCarriers';
 
 const matched = buildCarrier();
@@ -32,7 +32,7 @@ async function openImport(rows: ImportRow[], overrides: Partial<ImportResult> = 
 
 async function pasteList() {
   fireEvent.changeText(screen.getByLabelText('Or paste a list'), 'my list');
-  await press('Check pasted list');
+  await pressControl('Check pasted list');
 }
 
 describe('the review of an import', () => {
@@ -59,8 +59,8 @@ describe('the review of an import', () => {
     const { store } = await openImport([matchedRow, ambiguousRow]);
     await pasteList();
 
-    await press(/Tidewell/, 'checkbox');
-    await press('Save 2 carriers');
+    await pressControl(/Tidewell/, 'checkbox');
+    await pressControl('Save 2 carriers');
 
     expect(store.getState().saved.byId).toMatchObject({
       [matched.id]: { note: 'North site' },
@@ -74,7 +74,7 @@ describe('the review of an import', () => {
     const { store } = await openImport([longNoteRow, buildImportRow(5, 'not_found', [])]);
     await pasteList();
 
-    await press('Save 1 carrier');
+    await pressControl('Save 1 carrier');
 
     expect(
       screen.getByText('1 row won’t be saved: row 5. 1 note will be cut to 200 characters: row 2.'),
@@ -93,9 +93,9 @@ describe('the review of an import', () => {
   it('shares only the rows that will not be saved', async () => {
     const { services } = await openImport([matchedRow, ambiguousRow, mismatchRow]);
     await pasteList();
-    await press(/Tidewell/, 'checkbox');
+    await pressControl(/Tidewell/, 'checkbox');
 
-    await press('Share the rows that won’t be saved');
+    await pressControl('Share the rows that won’t be saved');
 
     const lines = services.documents.shareCsv.mock.calls[0]?.[0].text.split('\r\n');
     expect(lines?.slice(1)).toEqual([expect.stringMatching(/^Dave’s Van,,,,4,"Different name/)]);
@@ -104,9 +104,9 @@ describe('the review of an import', () => {
   it('asks before another list replaces the choices', async () => {
     await openImport([ambiguousRow]);
     await pasteList();
-    await press(/Tidewell/, 'checkbox');
+    await pressControl(/Tidewell/, 'checkbox');
 
-    await press('Change list');
+    await pressControl('Change list');
 
     expect(screen.getByText('Discard your choices?')).toBeOnTheScreen();
   });
@@ -145,10 +145,10 @@ describe('the review of an import', () => {
   it('keeps the choices when the write fails', async () => {
     const { services } = await openImport([matchedRow, ambiguousRow]);
     await pasteList();
-    await press(/Tidewell/, 'checkbox');
+    await pressControl(/Tidewell/, 'checkbox');
     services.storage.isWriteFailing = true;
 
-    await press('Save 2 carriers');
+    await pressControl('Save 2 carriers');
 
     expect(screen.getByText('Nothing was saved. Your choices are still here.')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: /Tidewell/ })).toBeChecked();
@@ -172,7 +172,7 @@ describe('the list to import', () => {
     await pasteList();
     services.backend.setFault('POST /imports', null);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('1 row read')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('the list to import', () => {
       readBytes,
     });
 
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
     expect(screen.getByText(/larger than 5 MB/)).toBeOnTheScreen();
     expect(readBytes).not.toHaveBeenCalled();
@@ -196,7 +196,7 @@ describe('the list to import', () => {
     const { services } = await openImport([]);
     services.documents.pickFile.mockRejectedValue(new Error('Provider unavailable'));
 
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
     expect(screen.getByText('Couldn’t open the file')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeBillingOptions } from '../../../dev/billing.fake';
 import { unconnectedBilling } from '../../../src/services/billing';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { navigateTo, press, renderApp } from '../../support/renderApp';
+import { navigateTo, pressControl, renderApp } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 async function openPaywall(
@@ -37,9 +37,9 @@ it('links to the legal pages whose URLs are set', async () => {
 
 it('purchases the selected plan and closes', async () => {
   const { backend } = await openPaywall();
-  await press(/Lifetime/, 'radio');
+  await pressControl(/Lifetime/, 'radio');
 
-  await press('Purchase · £69.99 once');
+  await pressControl('Purchase · £69.99 once');
 
   expect(backend.getDevice()?.purchaseToken).toMatch(/^dev-lifetime-/);
   expect(queryPaywall()).not.toBeOnTheScreen();
@@ -48,7 +48,7 @@ it('purchases the selected plan and closes', async () => {
 it('closes after a purchase even if the server cannot be told yet', async () => {
   await openPaywall({}, ({ backend }) => backend.setFault('PUT /device', 'timeout'));
 
-  await press(/^Purchase/);
+  await pressControl(/^Purchase/);
 
   expect(queryPaywall()).not.toBeOnTheScreen();
 });
@@ -60,14 +60,14 @@ it.each([
 ] as const)('explains the purchase outcome "%s"', async (purchaseOutcome, expectedTitle) => {
   await openPaywall({ purchaseOutcome });
 
-  await press(/^Purchase/);
+  await pressControl(/^Purchase/);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
 it('closes when a pending purchase completes', async () => {
   const { billing } = await openPaywall({ purchaseOutcome: 'pending' });
-  await press(/^Purchase/);
+  await pressControl(/^Purchase/);
 
   await act(() => billing.grant('yearly'));
   await flushPromises();
@@ -80,7 +80,7 @@ it('stays open when the server refuses the purchase', async () => {
     backend.setHandler('PUT /device', () => ({ status: 200, body: { isPro: false } })),
   );
 
-  await press(/^Purchase/);
+  await pressControl(/^Purchase/);
 
   expect(screen.getByText('We couldn’t confirm your purchase')).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ it('stays open when the server refuses the purchase', async () => {
 it('restores a purchase and closes', async () => {
   const { backend } = await openPaywall();
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(backend.getDevice()?.isPro).toBe(true);
   expect(queryPaywall()).not.toBeOnTheScreen();
@@ -100,7 +100,7 @@ it.each([
 ] as const)('explains the restore outcome "%s"', async (restoreOutcome, expectedTitle) => {
   await openPaywall({ restoreOutcome });
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ it('loads the plans on a retry after the store was unreachable', async () => {
   const { billing } = await openPaywall({ isStoreAvailable: false });
   billing.setOptions({ isStoreAvailable: true });
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: /^Purchase/ })).toBeOnTheScreen();
 });
@@ -127,7 +127,7 @@ it('explains a refused purchase on a tab that shows the Paywall in place', async
   await renderApp(services);
   await navigateTo('Tabs', { screen: 'Discover' });
 
-  await press(/^Purchase/);
+  await pressControl(/^Purchase/);
 
   expect(screen.getByText('We couldn’t confirm your purchase')).toBeOnTheScreen();
 });

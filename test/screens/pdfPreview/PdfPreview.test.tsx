@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSnapshot } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { navigateTo, press, renderApp } from '../../support/renderApp';
+import { navigateTo, pressControl, renderApp } from '../../support/renderApp';
 
 const { carrierId } = buildSnapshot();
 
@@ -20,7 +20,7 @@ describe('the PDF preview', () => {
     const { clock, documents } = await openPreview();
     clock.setNow('2027-01-12T09:41:00Z');
 
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
     expect(documents.sharePdf.mock.calls[0]?.[0]).toMatchObject({
       fileName: 'check_CBDU900412_2027-01-12.pdf',
@@ -32,7 +32,7 @@ describe('the PDF preview', () => {
     const { documents } = await openPreview();
     documents.sharePdf.mockRejectedValueOnce(new Error('Disk full'));
 
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
     expect(screen.getByText('Couldn’t share the PDF')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
@@ -41,7 +41,7 @@ describe('the PDF preview', () => {
   it('shares nothing without Pro', async () => {
     const { documents } = await openPreview({ isPro: false });
 
-    await press('Share PDF');
+    await pressControl('Share PDF');
 
     expect(await screen.findByText('Exporting a dated PDF is part of Pro.')).toBeOnTheScreen();
     expect(documents.sharePdf).not.toHaveBeenCalled();

@@ -8,7 +8,7 @@ import { openResult } from '../../support/openResult';
 import {
   goBack,
   navigateTo,
-  press,
+  pressControl,
   renderApp,
   submitSearch,
   setIsOnline,
@@ -18,7 +18,7 @@ import { flushPromises } from '../../support/startStore';
 const snapshot = buildSnapshot({ carrier: buildCarrier({ expiryDate: '2027-06-01' }) });
 
 async function fillForm() {
-  await press(/Record a handover/);
+  await pressControl(/Record a handover/);
   fireEvent.changeText(screen.getByLabelText('Vehicle registration'), ' yk24 abc ');
 }
 
@@ -39,7 +39,7 @@ describe('the handover form', () => {
     await setIsOnline(services, false);
     await fillForm();
 
-    await press('Save record');
+    await pressControl('Save record');
 
     expect(screen.getByRole('button', { name: /YK24 ABC/ })).toHaveTextContent(
       /11 Jan 2027 at 09:41/,
@@ -49,10 +49,10 @@ describe('the handover form', () => {
   it('records an empty search with every field blank', async () => {
     await renderApp(createTestServices());
     await submitSearch('Nobody');
-    await press('Record a handover');
+    await pressControl('Record a handover');
 
-    await press('Save record');
-    await press('View');
+    await pressControl('Save record');
+    await pressControl('View');
 
     expect(screen.getByRole('heading', { name: 'Searched for “Nobody”' })).toBeOnTheScreen();
     expect(screen.getAllByText('Not recorded')).toHaveLength(5);
@@ -67,7 +67,7 @@ describe('the handover form', () => {
     releaseResponse();
     await flushPromises();
 
-    await press('Save record');
+    await pressControl('Save record');
 
     expect(screen.getByRole('button', { name: /YK24 ABC/ })).toHaveTextContent(/Current/);
   });
@@ -77,7 +77,7 @@ describe('the handover form', () => {
     await fillForm();
     services.storage.isWriteFailing = true;
 
-    await press('Save record');
+    await pressControl('Save record');
 
     expect(screen.getByText(/The record wasn’t saved/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(/yk24 abc/)).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe('the handover form', () => {
     await fillForm();
 
     await goBack();
-    await press(answer);
+    await pressControl(answer);
 
     expect(screen.queryAllByDisplayValue(/yk24 abc/)).toHaveLength(expectedFieldCount);
   });
@@ -105,7 +105,7 @@ describe('handover records', () => {
     await renderApp(services);
     await navigateTo('Records');
 
-    await press(/YK24 ABC/);
+    await pressControl(/YK24 ABC/);
 
     expect(screen.getByText('Recorded 11 Jan 2027 at 09:41')).toBeOnTheScreen();
     expect(screen.getByText('Current · expires 1 Jun 2027')).toBeOnTheScreen();
@@ -136,9 +136,9 @@ describe('handover records', () => {
   it('need Pro for their PDF', async () => {
     await renderWithRecords(['YK24 ABC']);
     await navigateTo('Records');
-    await press(/YK24 ABC/);
+    await pressControl(/YK24 ABC/);
 
-    await press('Export PDF');
+    await pressControl('Export PDF');
 
     expect(await screen.findByText('Exporting a dated PDF is part of Pro.')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { navigationRef } from '../../../src/navigation/navigationRef';
 import { buildCarriers, buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
 import { openSaved } from '../../support/openSaved';
-import { navigateTo, press } from '../../support/renderApp';
+import { navigateTo, pressControl } from '../../support/renderApp';
 
 const SNAPSHOT = buildSnapshot();
 
@@ -12,7 +12,7 @@ async function saveFourthCarrier() {
   const services = await openSaved(buildCarriers(3).map((carrier) => buildSnapshot({ carrier })));
   services.backend.data.snapshots = [...services.backend.data.snapshots, SNAPSHOT];
   await navigateTo('Result', { carrierId: SNAPSHOT.carrierId });
-  await press('Save');
+  await pressControl('Save');
   return services;
 }
 
@@ -20,7 +20,7 @@ describe('Save', () => {
   it('adds the carrier to the server watchlist, with haptic feedback', async () => {
     const { backend, haptics } = await openResult(SNAPSHOT);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(backend.getDevice()?.watchlist).toEqual([SNAPSHOT.carrierId]);
     expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
@@ -28,9 +28,9 @@ describe('Save', () => {
 
   it('removes the carrier when pressed again', async () => {
     const { backend } = await openResult(SNAPSHOT);
-    await press('Save');
+    await pressControl('Save');
 
-    await press('Remove from Saved');
+    await pressControl('Remove from Saved');
 
     expect(backend.getDevice()?.watchlist).toEqual([]);
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
@@ -40,7 +40,7 @@ describe('Save', () => {
     const { storage } = await openResult(SNAPSHOT);
     storage.isWriteFailing = true;
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert', { name: /Couldn’t save to this phone/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('Save', () => {
   it('keeps three saves when a free user closes the Paywall of a fourth', async () => {
     const { backend } = await saveFourthCarrier();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(backend.getDevice()?.watchlist).toHaveLength(3);
   });
@@ -57,7 +57,7 @@ describe('Save', () => {
   it('completes a fourth save after a purchase', async () => {
     const { backend } = await saveFourthCarrier();
 
-    await press(/^Purchase/);
+    await pressControl(/^Purchase/);
 
     expect(await screen.findByRole('button', { name: 'Remove from Saved' })).toBeOnTheScreen();
     expect(backend.getDevice()?.watchlist).toHaveLength(4);
@@ -68,16 +68,16 @@ describe('Export PDF', () => {
   it('opens the Paywall for a free user', async () => {
     await openResult(SNAPSHOT);
 
-    await press('Export PDF');
+    await pressControl('Export PDF');
 
     expect(screen.getByText('Exporting a dated PDF is part of Pro.')).toBeOnTheScreen();
   });
 
   it('opens the preview of that carrier after a purchase', async () => {
     await openResult(SNAPSHOT);
-    await press('Export PDF');
+    await pressControl('Export PDF');
 
-    await press(/^Purchase/);
+    await pressControl(/^Purchase/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'PdfPreview',

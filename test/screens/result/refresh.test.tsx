@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCarrier, buildSnapshot } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
 import { openResult } from '../../support/openResult';
-import { navigateTo, press, renderApp } from '../../support/renderApp';
+import { navigateTo, pressControl, renderApp } from '../../support/renderApp';
 
 const SUCCESS_HEADLINE = 'Registered to carry waste';
 
@@ -30,7 +30,7 @@ describe('opened from a search row', () => {
     );
     backend.setFault('GET /carriers', null);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('heading', { name: SUCCESS_HEADLINE })).toBeOnTheScreen();
   });
@@ -43,7 +43,7 @@ describe('Re-check', () => {
       buildSnapshot({ carrier: buildCarrier({ regStatus: 'lapsed', expiryDate: '2027-01-10' }) }),
     ];
 
-    await press('Re-check');
+    await pressControl('Re-check');
 
     expect(screen.getByText('Lapsed 10 Jan 2027')).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('Re-check', () => {
     const { backend } = await openResult(buildSnapshot());
     backend.setFault('GET /carriers', 500);
 
-    await press('Re-check');
+    await pressControl('Re-check');
 
     expect(screen.getByText(/as of 11 Jan 2027 at 09:41/)).toBeOnTheScreen();
     expect(screen.getByText('Active')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe('Re-check', () => {
     const { backend } = await openResult(buildSnapshot());
     backend.data.snapshots = [];
 
-    await press('Re-check');
+    await pressControl('Re-check');
 
     expect(screen.getByRole('heading', { name: 'No longer on the register' })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Linking } from 'react-native';
 
 import { buildCarrier, buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
-import { goBack, press } from '../../support/renderApp';
+import { goBack, pressControl } from '../../support/renderApp';
 
 it('identifies the carrier and the date of its register', async () => {
   await openResult(buildSnapshot({ carrier: buildCarrier({ tradingName: 'MV Skips' }) }));
@@ -58,7 +58,7 @@ it('retries an unavailable company lookup from its card', async () => {
   const { backend } = await openResult(buildSnapshot({ companyLookupStatus: 'unavailable' }));
   backend.data.snapshots = [buildSnapshot()];
 
-  await press(/Unavailable, retry/);
+  await pressControl(/Unavailable, retry/);
 
   expect(screen.getByText('Active')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('links to the carrier’s page on the official register', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openResult(buildSnapshot());
 
-  await press(/Official register/, 'link');
+  await pressControl(/Official register/, 'link');
 
   expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/\/registration\/CBDU900412$/));
 });
@@ -76,7 +76,7 @@ it('shows the number to dial when the phone cannot start a call', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity handles tel:'));
   await openResult(buildSnapshot());
 
-  await press(/Call the Environment Agency/);
+  await pressControl(/Call the Environment Agency/);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Dial 03708 506 506/);
 });
@@ -91,7 +91,7 @@ it('opens a timeline of register changes that ends where observation began', asy
   } as const;
   await openResult(buildSnapshot({ history: { observedSince: '2026-11-02', changes: [change] } }));
 
-  await press(/Register history/);
+  await pressControl(/Register history/);
 
   expect(screen.getByText('Expiry moved from 5 Jan 2027 to 5 Jan 2030')).toBeOnTheScreen();
   expect(screen.getByText(/followed this register since 2 Nov 2026/)).toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('a lapsed registration with a successor', () => {
       buildSnapshot({ carrier: buildCarrier({ expiryDate: '2026-12-24' }), successor }),
       ({ backend }) => backend.data.snapshots.push(buildSnapshot({ carrier: successor })),
     );
-    await press(/another registration/);
+    await pressControl(/another registration/);
   }
 
   it('opens the successor’s Result', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { KEY_PREFIXES } from '../../../src/redux/storage/keys';
 import { buildCarrier } from '../../support/builders';
-import { navigateTo, press, renderApp } from '../../support/renderApp';
+import { navigateTo, pressControl, renderApp } from '../../support/renderApp';
 import { startWithSavedCarriers } from '../../support/savedCarriers';
 
 const damagedCarrier = buildCarrier({ regNumber: 'CBDU2', name: 'Damaged Ltd' });
@@ -30,7 +30,7 @@ it.each([
 it('restores a damaged save from the server', async () => {
   await openWithDamagedSave();
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByRole('button', { name: /Damaged Ltd/ })).toBeOnTheScreen();
   expect(screen.queryByText(/copy of CBDU2/)).toBeNull();
@@ -40,7 +40,7 @@ it('keeps the notice when the server does not answer', async () => {
   const { backend } = await openWithDamagedSave();
   backend.setFault('POST /snapshots', 500);
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByText(/copy of CBDU2/)).toBeOnTheScreen();
   expect(screen.getByRole('alert', { name: /Couldn’t reach Kerbcheck/ })).toBeOnTheScreen();
@@ -48,10 +48,10 @@ it('keeps the notice when the server does not answer', async () => {
 
 it('exports a restored carrier once', async () => {
   const { documents } = await openWithDamagedSave();
-  await press('Restore');
-  await press('Audit pack');
+  await pressControl('Restore');
+  await pressControl('Audit pack');
 
-  await press('Share carriers CSV');
+  await pressControl('Share carriers CSV');
 
   expect(documents.shareCsv.mock.calls[0]?.[0].text.match(/CBDU2/g)).toHaveLength(1);
 });

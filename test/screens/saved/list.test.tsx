@@ -4,7 +4,7 @@ import { noteChanged } from '../../../src/redux/saved/slice';
 import { buildCarrier, buildCarriers, buildCompany, buildSnapshot } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
 import { openSaved } from '../../support/openSaved';
-import { navigateTo, press, renderApp } from '../../support/renderApp';
+import { navigateTo, pressControl, renderApp } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 const CURRENT = buildSnapshot();
@@ -93,7 +93,7 @@ describe('summary', () => {
   it('narrows the list to the group of a pressed tile', async () => {
     await openSaved([CURRENT, EXPIRING, LAPSED]);
 
-    await press('1 To watch', 'checkbox');
+    await pressControl('1 To watch', 'checkbox');
 
     expect(listNames()).toEqual(['Expiring Ltd']);
   });
@@ -129,7 +129,7 @@ describe('the screen-reader delete action', () => {
     act(() => store.dispatch(noteChanged({ carrierId: LAPSED.carrierId, note: 'North depot' })));
     await deleteRow(/Lapsed Ltd/);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByRole('button', { name: /Lapsed Ltd/ })).toHaveTextContent(/North depot/);
   });

@@ -2,21 +2,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSnapshot } from '../../support/builders';
 import { openResult } from '../../support/openResult';
-import { goBack, navigateTo, press, renderApp } from '../../support/renderApp';
+import { goBack, navigateTo, pressControl, renderApp } from '../../support/renderApp';
 
 const NOTE = 'Collects from the north depot';
 
 async function typeNote() {
   const services = await openResult(buildSnapshot());
-  await press('Save');
-  await press(/Add a note/);
+  await pressControl('Save');
+  await pressControl(/Add a note/);
   fireEvent.changeText(screen.getByLabelText('Your note'), NOTE);
   return services;
 }
 
 it('shows a note on Saved after a restart', async () => {
   const services = await typeNote();
-  await press('Done');
+  await pressControl('Done');
   screen.unmount();
 
   await renderApp(services);
@@ -37,7 +37,7 @@ it('stays open with the text when the write fails', async () => {
   const { storage } = await typeNote();
   storage.isWriteFailing = true;
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen.getByText(/Not saved yet/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue(NOTE);

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { buildCarrier, buildCarriers, buildSnapshot } from '../../support/builders';
 import { expirePro, openSaved } from '../../support/openSaved';
-import { press, setIsOnline } from '../../support/renderApp';
+import { pressControl, setIsOnline } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 const SNAPSHOTS = buildCarriers(4).map((carrier) => buildSnapshot({ carrier }));
@@ -21,7 +21,7 @@ it('shows what the register says now after a pull to refresh', async () => {
 it('says when the whole list was re-checked', async () => {
   await openSaved(SNAPSHOTS, { isPro: true });
 
-  await press('Re-check all');
+  await pressControl('Re-check all');
 
   expect(screen.getByText('All 4 re-checked today at 09:41')).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ it('says how many re-checks failed', async () => {
   const { backend } = await openSaved(SNAPSHOTS, { isPro: true });
   backend.setFault('POST /snapshots', 500);
 
-  await press('Re-check all');
+  await pressControl('Re-check all');
 
   expect(screen.getByText('4 of 4 re-checks failed')).toBeOnTheScreen();
   expect(screen.queryByText(/re-checked today/)).not.toBeOnTheScreen();
@@ -39,10 +39,10 @@ it('says how many re-checks failed', async () => {
 it('clears the failure after a successful retry', async () => {
   const { backend } = await openSaved(SNAPSHOTS, { isPro: true });
   backend.setFault('POST /snapshots', 500);
-  await press('Re-check all');
+  await pressControl('Re-check all');
   backend.setFault('POST /snapshots', null);
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.queryByText(/re-checks failed/)).not.toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ describe('after Pro has ended', () => {
   it('opens the Paywall instead of re-checking a list over the free limit', async () => {
     await expirePro(await openSaved(SNAPSHOTS, { isPro: true }));
 
-    await press('Re-check all');
+    await pressControl('Re-check all');
 
     expect(screen.getByText(/Re-checking more than 3 saved carriers/)).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ it.each([
 ])('opens the Paywall when a free user presses "%s"', async (label, expectedMessage) => {
   await openSaved([buildSnapshot()]);
 
-  await press(label);
+  await pressControl(label);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCarrier } from '../../support/builders';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { goBack, press, renderApp, submitSearch } from '../../support/renderApp';
+import { goBack, pressControl, renderApp, submitSearch } from '../../support/renderApp';
 
 async function restartOffline(services: TestServices) {
   screen.unmount();
@@ -42,7 +42,7 @@ it('reopens the cached results of a search from the history while offline', asyn
   await submitSearch('LS10 2RU');
   await restartOffline(services);
 
-  await press(/LS10 2RU/);
+  await pressControl(/LS10 2RU/);
 
   expect(await screen.findByRole('heading', { name: 'Stored on this phone' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Marlow Vale Skips Ltd/ })).toBeOnTheScreen();
@@ -52,10 +52,10 @@ it('reopens a checked carrier with the time of its snapshot while offline', asyn
   const services = createTestServices();
   await renderApp(services);
   await submitSearch('skips');
-  await press(/Marlow Vale Skips Ltd/);
+  await pressControl(/Marlow Vale Skips Ltd/);
   await restartOffline(services);
 
-  await press(/Marlow Vale Skips Ltd/);
+  await pressControl(/Marlow Vale Skips Ltd/);
 
   expect(
     screen.getByText('Showing your last check, as of 11 Jan 2027 at 09:41.'),
@@ -74,10 +74,10 @@ it('does not report an uncached query as no match while offline', async () => {
 it('lists a number search and the carrier that it opened as one row', async () => {
   await renderApp(createTestServices());
   await submitSearch('CBDU900412');
-  await press(/Marlow Vale Skips Ltd/);
+  await pressControl(/Marlow Vale Skips Ltd/);
   await goBack();
 
-  await press('Clear search');
+  await pressControl('Clear search');
 
   expect(screen.getAllByRole('button', { name: /CBDU900412/ })).toHaveLength(1);
 });

@@ -8,7 +8,7 @@ import {
   TODAY,
 } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, submitSearch } from '../../support/renderApp';
+import { pressControl, renderApp, submitSearch } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 const ENGLISH_CARRIER = buildCarrier();
@@ -49,7 +49,7 @@ describe('matches', () => {
     await renderSearch();
     await submitSearch('marlow');
 
-    await press('Wales', 'radio');
+    await pressControl('Wales', 'radio');
 
     expect(screen.getByText(WELSH_CARRIER.name)).toBeOnTheScreen();
     expect(screen.queryByText(ENGLISH_CARRIER.name)).not.toBeOnTheScreen();
@@ -107,7 +107,7 @@ describe('matches', () => {
     await renderSearch();
     await submitSearch('skips');
 
-    await press(/Marlow Vale Skips Ltd/);
+    await pressControl(/Marlow Vale Skips Ltd/);
 
     expect(screen.getByRole('heading', { name: 'Registered to carry waste' })).toBeOnTheScreen();
   });
@@ -141,10 +141,10 @@ describe('no match', () => {
 
   it('offers to clear the nation filter', async () => {
     await renderSearch();
-    await press('Scotland', 'radio');
+    await pressControl('Scotland', 'radio');
     await submitSearch('skips');
 
-    await press('Search all four nations');
+    await pressControl('Search all four nations');
 
     expect(screen.getByText(ENGLISH_CARRIER.name)).toBeOnTheScreen();
   });
@@ -183,7 +183,7 @@ describe('a request that does not succeed', () => {
     await submitSearch('marlow');
     backend.setFault('GET /search', null);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText(ENGLISH_CARRIER.name)).toBeOnTheScreen();
   });
@@ -193,7 +193,7 @@ describe('a request that does not succeed', () => {
     backend.setFault('GET /search', 500);
     await submitSearch('marlow');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('button', { name: 'Call the Environment Agency' })).toBeOnTheScreen();
   });

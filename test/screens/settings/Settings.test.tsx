@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { SourceHealth } from '../../../src/api/types';
 import { buildSnapshot } from '../../support/builders';
 import { openSaved } from '../../support/openSaved';
-import { navigateTo, press } from '../../support/renderApp';
+import { navigateTo, pressControl } from '../../support/renderApp';
 import { flushPromises } from '../../support/startStore';
 
 async function openSettings(options?: Parameters<typeof openSaved>[1]) {
@@ -22,7 +22,7 @@ describe('plan', () => {
   it('opens the store to manage a subscription', async () => {
     const { links } = await openSettings({ isPro: true });
 
-    await press('Manage subscription', 'link');
+    await pressControl('Manage subscription', 'link');
 
     expect(links.openSubscriptions).toHaveBeenCalledTimes(1);
   });
@@ -30,7 +30,7 @@ describe('plan', () => {
   it('restores a purchase', async () => {
     await openSettings();
 
-    await press('Restore a purchase');
+    await pressControl('Restore a purchase');
 
     expect(screen.getByText('Lifetime plan')).toBeOnTheScreen();
   });
@@ -41,7 +41,7 @@ it('leads to the system settings when notifications are denied', async () => {
     arrange: ({ push }) => push.setOptions({ permission: 'denied' }),
   });
 
-  await press('Turn on notifications');
+  await pressControl('Turn on notifications');
 
   expect(links.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -49,7 +49,7 @@ it('leads to the system settings when notifications are denied', async () => {
 it('sends the chosen lead days to the server', async () => {
   const { backend } = await openSettings();
 
-  await press('60', 'radio');
+  await pressControl('60', 'radio');
 
   expect(backend.getDevice()?.leadDays).toBe(60);
 });
@@ -68,9 +68,9 @@ it('clears the history after confirmation', async () => {
   await openSettings();
   await navigateTo('Result', { carrierId: buildSnapshot().carrierId });
   await navigateTo('Tabs', { screen: 'Settings' });
-  await press('Clear history');
+  await pressControl('Clear history');
 
-  await press('Clear');
+  await pressControl('Clear');
   await navigateTo('Tabs', { screen: 'Search' });
 
   expect(screen.queryByText('Marlow Vale Skips Ltd')).not.toBeOnTheScreen();
@@ -79,9 +79,9 @@ it('clears the history after confirmation', async () => {
 describe('deleting data', () => {
   it('empties Saved and removes the device from the server', async () => {
     const { backend } = await openSettings();
-    await press(/Delete my data/);
+    await pressControl(/Delete my data/);
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
     await navigateTo('Tabs', { screen: 'Saved' });
 
     expect(backend.getDevice()).toBeUndefined();
@@ -90,9 +90,9 @@ describe('deleting data', () => {
 
   it('deletes nothing when the user cancels', async () => {
     const { backend } = await openSettings();
-    await press(/Delete my data/);
+    await pressControl(/Delete my data/);
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(backend.getDevice()?.watchlist).toHaveLength(1);
   });
@@ -100,9 +100,9 @@ describe('deleting data', () => {
   it('says that the data remains when the server fails', async () => {
     const { backend } = await openSettings();
     backend.setFault('DELETE /device', 500);
-    await press(/Delete my data/);
+    await pressControl(/Delete my data/);
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     expect(screen.getByRole('alert', { name: /your data is still here/ })).toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe('data sources', () => {
     const body = { status: 'ok', sources: [{ ...WALES, ...overrides }] };
     backend.setHandler('GET /health', () => ({ status: 200, body }));
 
-    await press(/Data sources/);
+    await pressControl(/Data sources/);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('data sources', () => {
     const { backend } = await openSettings();
     backend.setFault('GET /health', 500);
 
-    await press(/Data sources/);
+    await pressControl(/Data sources/);
 
     expect(screen.getAllByText('Date unknown')).toHaveLength(6);
     expect(screen.getByText(/Open Government Licence/)).toBeOnTheScreen();
